@@ -1,0 +1,18 @@
+import { format } from 'date-fns/format';
+
+/** The `createdAt` of an imported solve that has no date. */
+export const UNDATED = '1970-01-01T00:00:00.000Z';
+
+const formatInLocalZone = (isoDate, pattern) =>
+  isoDate === UNDATED ? 'No date' : format(new Date(isoDate), pattern);
+
+export const formatDate = (isoDate) => formatInLocalZone(isoDate, 'd MMM yyyy');
+
+export const formatDateTime = (isoDate) => formatInLocalZone(isoDate, 'd MMM yyyy, HH:mm');
+
+/** Formats a `YYYY-MM-DD` calendar day, which is the same day in every time zone. */
+export const formatCalendarDay = (day) => formatDate(`${day}T12:00:00`);
+
+export const formatFileDate = (isoDate) => formatInLocalZone(isoDate, 'yyyy-MM-dd-HHmm');
+
+export const getCurrentIsoDate = () => new Date().toISOString();
