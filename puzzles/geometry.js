@@ -15,9 +15,9 @@ const FACE_FRAMES = {
 };
 
 /** The corner that each skewb move turns around in WCA notation. The URF corner never moves. */
-export const SKEWB_AXES = { R: [1, -1, -1], L: [-1, -1, 1], U: [-1, 1, -1], B: [-1, -1, -1] };
+const SKEWB_AXES = { R: [1, -1, -1], L: [-1, -1, 1], U: [-1, 1, -1], B: [-1, -1, -1] };
 
-export const getDotProduct = (first, second) =>
+const getDotProduct = (first, second) =>
   first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
 
 const getCrossProduct = (first, second) => [
@@ -51,6 +51,16 @@ export const turnSkewbPoint = (point, { face, amount }) => {
   const isTurned = getDotProduct(point, axis) > 0;
   return isTurned ? rotatePoint(point, axis, (amount * 2 * Math.PI) / 3) : point;
 };
+
+/** Returns where `face` points after the whole cube is rotated in the direction of `move`. */
+export const rotateFace = (face, move) => {
+  const normal = turnCubePoint(FACE_FRAMES[face].normal, { ...move, layerCount: Infinity }, 1);
+  return CUBE_FACES.find((candidate) => getDotProduct(FACE_FRAMES[candidate].normal, normal) === 1);
+};
+
+/** Tells whether three points run clockwise as seen from outside the puzzle. */
+export const isClockwise = (first, second, third) =>
+  getDotProduct(getCrossProduct(first, second), third) < 0;
 
 /** Faces run U R F D L B, each row by row as drawn on the net. */
 export const listCubeStickerPoints = (size) =>

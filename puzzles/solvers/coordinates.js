@@ -1,0 +1,153 @@
+/**
+ * A coordinate numbers the values of one aspect of a state, such as the corners' orientations, from
+ * 0 (solved) to `size` - 1. `readValue(state)` gives a state's value, and
+ * `moveTable[value * moveSet.length + moveIndex]` the value after a move.
+ */
+import { findPlacement } from './pieces';
+import { runInSteps } from './taskHelpers';
+
+const VALUES_PER_STEP = 64;
+
+/**
+ * An aspect follows the reference stickers of `pieces` through `slots`. Its key, the sum of
+ * `getTerm` over the pieces, is equal for two states exactly when they agree in that aspect.
+ */
+const defineAspect = (pieces, slots, getTerm) => {
+  const slotStickers = slots.flat();
+  const placements = slotStickers.map((sticker) => findPlacement(slots, sticker));
+  const terms = pieces.map((_, pieceIndex) => {
+    const termBySticker = new Int32Array(Math.max(...slotStickers) + 1);
+    slotStickers.forEach((sticker, index) => {
+      termBySticker[sticker] = getTerm(placements[index], pieceIndex);
+    });
+    return termBySticker;
+  });
+
+  /** Returns the key after `permutation` has moved the reference stickers on from `positions`. */
+  const computeKey = (positions, permutation) => {
+    let key = 0;
+    for (let index = positions.length - 1; index >= 0; index -= 1) {
+      key += terms[index][permutation[positions[index]]];
+    }
+    return key;
+  };
+  return { solvedPositions: pieces.map((stickers) => stickers[0]), computeKey };
+};
+
+/** The orientation in each slot, whichever piece fills it. The key has one digit per slot. */
+export const trackOrientations = (pieces) =>
+  defineAspect(pieces, pieces, ({ slot, orientation }) => orientation * pieces[0].length ** slot);
+
+/** Which of `slots` hold `pieces`, in any order. The key has one bit per slot. */
+export const trackCombination = (pieces, slots) =>
+  defineAspect(pieces, slots, ({ slot }) => 2 ** slot);
+
+/** The slot of each piece. */
+export const trackPermutation = (pieces, slots = pieces) =>
+  defineAspect(pieces, slots, ({ slot }, pieceIndex) => slot * slots.length ** pieceIndex);
+
+/** The slot and the orientation of each piece. */
+export const trackPlacements = (pieces) => {
+  const base = pieces.flat().length;
+  const getTerm = ({ slot, orientation }, pieceIndex) =>
+    (orientation * pieces.length + slot) * base ** pieceIndex;
+  return defineAspect(pieces, pieces, getTerm);
+};
+
+/** Numbers the reachable values breadth-first and records what each base move does to them. */
+function* enumerateValues({ solvedPositions, computeKey }, basePermutations) {
+  const identity = basePermutations[0].map((_, sticker) => sticker);
+  const valueByKey = new Map([[computeKey(solvedPositions, identity), 0]]);
+  const positionsByValue = [solvedPositions];
+  const transitions = basePermutations.map(() => []);
+
+  const expandValue = (positions) => {
+    basePermutations.forEach((permutation, baseIndex) => {
+      const key = computeKey(positions, permutation);
+      let nextValue = valueByKey.get(key);
+      if (nextValue === undefined) {
+        nextValue = positionsByValue.length;
+        valueByKey.set(key, nextValue);
+        positionsByValue.push(positions.map((sticker) => permutation[sticker]));
+      }
+      transitions[baseIndex].push(nextValue);
+    });
+  };
+
+  for (let value = 0; value < positionsByValue.length; value += 1) {
+    expandValue(positionsByValue[value]);
+    if (value % VALUES_PER_STEP === 0) {
+      yield;
+    }
+  }
+  return { valueByKey, positionsByValue, transitions };
+}
+
+/** Builds the coordinate whose values are those of `aspect` that `moveSet` can reach. */
+export function* buildCoordinate(aspect, moveSet) {
+  const { solvedPositions, computeKey } = aspect;
+  const { valueByKey, positionsByValue, transitions } = yield* enumerateValues(
+    aspect,
+    moveSet.filter((move) => move.isBaseMove).map((move) => move.permutation),
+  );
+
+  const size = positionsByValue.length;
+  const rowLength = moveSet.length;
+  const moveTable = new Uint16Array(size * rowLength);
+  let baseIndex = -1;
+  for (const [moveIndex, { isBaseMove }] of moveSet.entries()) {
+    baseIndex += isBaseMove ? 1 : 0;
+    const transition = transitions[baseIndex];
+    yield* runInSteps(size, VALUES_PER_STEP * rowLength, (value) => {
+      const entry = value * rowLength + moveIndex;
+      moveTable[entry] = transition[isBaseMove ? value : moveTable[entry - 1]];
+    });
+  }
+
+  const readValue = (state) => valueByKey.get(computeKey(solvedPositions, state));
+  return { size, moveTable, readValue, positionsByValue, computeKey };
+}
+
+/**
+ * Builds the permutation coordinate of an even number of pieces from that of half of them, which
+ * for eight pieces has 1,680 values to enumerate instead of 40,320. A value is made of the first
+ * half's value and the order of the second half within the remaining slots.
+ */
+export function* buildSplitPermutationCoordinate(pieces, moveSet) {
+  const firstHalf = pieces.slice(0, pieces.length / 2);
+  const secondHalf = pieces.slice(pieces.length / 2);
+  const first = yield* buildCoordinate(trackPermutation(firstHalf, pieces), moveSet);
+  const second = yield* buildCoordinate(trackPermutation(secondHalf, pieces), moveSet);
+
+  const combination = trackCombination(firstHalf, pieces);
+  const identity = moveSet[0].permutation.map((_, sticker) => sticker);
+  const allSlotsMask = 2 ** pieces.length - 1;
+  const secondValuesByFreeSlots = Array.from({ length: allSlotsMask }, () => []);
+  const orderBySecondValue = new Uint8Array(second.size);
+  yield* runInSteps(second.size, VALUES_PER_STEP, (value) => {
+    const freeSlots =
+      allSlotsMask ^ combination.computeKey(second.positionsByValue[value], identity);
+    orderBySecondValue[value] = secondValuesByFreeSlots[freeSlots].length;
+    secondValuesByFreeSlots[freeSlots].push(value);
+  });
+
+  const orderCount = Math.max(...secondValuesByFreeSlots.map((values) => values.length));
+  const size = first.size * orderCount;
+  const rowLength = moveSet.length;
+  const moveTable = new Uint16Array(size * rowLength);
+  yield* runInSteps(first.size, VALUES_PER_STEP / 4, (firstValue) => {
+    const slots = combination.computeKey(first.positionsByValue[firstValue], identity);
+    secondValuesByFreeSlots[slots].forEach((secondValue, order) => {
+      const row = (firstValue * orderCount + order) * rowLength;
+      for (let moveIndex = 0; moveIndex < rowLength; moveIndex += 1) {
+        moveTable[row + moveIndex] =
+          first.moveTable[firstValue * rowLength + moveIndex] * orderCount +
+          orderBySecondValue[second.moveTable[secondValue * rowLength + moveIndex]];
+      }
+    });
+  });
+
+  const readValue = (state) =>
+    first.readValue(state) * orderCount + orderBySecondValue[second.readValue(state)];
+  return { size, moveTable, readValue };
+}
