@@ -9,7 +9,8 @@ import { writeSpreadsheetCsv } from '../spreadsheetWriter';
 import { buildSession, PROPERTY_OPTIONS, sessionsArbitrary } from './helpers';
 
 const writeText = (...sessions) => runToCompletion(writeSpreadsheetCsv(sessions)).join('');
-const writeRow = (fields) => Papa.parse(writeText(buildSession(fields)), { header: true }).data[0];
+const writeRow = (fields) =>
+  Papa.parse(writeText(buildSession(fields)), { delimiter: ',', header: true }).data[0];
 
 describe('writeSpreadsheetCsv', () => {
   it('starts with a byte-order mark, so that Excel decodes it as UTF-8', () => {
