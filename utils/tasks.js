@@ -36,3 +36,5 @@ export const runInSlices = async (task, { sliceMs = BACKGROUND_SLICE_MS, onProgr
   }
   return step.value;
 };
+
+export const runInForeground = (task) => runInSlices(task, { sliceMs: FOREGROUND_SLICE_MS });
