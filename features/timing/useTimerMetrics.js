@@ -1,0 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSetting } from '../../contexts/LogbookContext';
+import useScrambleLayout from '../scramble/useScrambleLayout';
+
+/** The five rows of controls around the scramble and the pad, without the gaps between them. */
+const CONTROLS_HEIGHT = 232;
+const GAP_COUNT = 7;
+const COMPACT_SCREEN_HEIGHT = 640;
+const MIN_PAD_SHARE = 0.34;
+/** The pad's height that the hint and the padding take from the digits. */
+const PAD_INSET = 44;
+
+/** Shares the screen's free height between the scramble and the pad. */
+const useTimerMetrics = () => {
+  const insets = useSafeAreaInsets();
+  const height = useWindowDimensions().height - insets.top - insets.bottom;
+  const gap = height < COMPACT_SCREEN_HEIGHT ? 5 : 10;
+  const freeHeight = height - CONTROLS_HEIGHT - GAP_COUNT * gap;
+  const scrambleLayout = useScrambleLayout(freeHeight * (1 - MIN_PAD_SHARE));
+  const padHeight = useSetting('scrambleVisible') ? freeHeight - scrambleLayout.height : freeHeight;
+
+  return { gap, scrambleLayout, restingFontSize: Math.max(28, (padHeight - PAD_INSET) * 0.7) };
+};
+
+export default useTimerMetrics;
