@@ -44,7 +44,7 @@ export const createScrambleReserve = ({ store, random = Math.random }) => {
   const queues = RANDOM_STATE_PUZZLE_IDS.map(createQueue);
   let lastRequestedQueue = null;
   let isRefilling = false;
-  let timeoutId = null;
+  let timeoutId;
 
   const findQueue = (puzzleId) => queues.find((queue) => queue.puzzleId === puzzleId);
 
@@ -83,14 +83,14 @@ export const createScrambleReserve = ({ store, random = Math.random }) => {
   };
 
   const scheduleSlice = (delayMs) => {
-    if (isRefilling && timeoutId === null) {
+    clearTimeout(timeoutId);
+    if (isRefilling) {
       timeoutId = setTimeout(runSlice, delayMs);
     }
   };
 
   /** Each queue keeps its own task, so a more urgent puzzle suspends a draw and never drops it. */
   const runSlice = () => {
-    timeoutId = null;
     const queue = findMostUrgentQueue();
     if (!queue) {
       return;
@@ -126,7 +126,9 @@ export const createScrambleReserve = ({ store, random = Math.random }) => {
       (queue.allowsRandomMoves ? generateRandomMoveScramble(puzzleId, length, random) : null);
     queue.allowsRandomMoves = false;
     lastRequestedQueue = queue;
-    scheduleSlice(REFILL_DELAY_MS);
+    if (scramble !== null) {
+      scheduleSlice(REFILL_DELAY_MS);
+    }
     return scramble;
   };
 
@@ -152,7 +154,6 @@ export const createScrambleReserve = ({ store, random = Math.random }) => {
   const stopRefilling = () => {
     isRefilling = false;
     clearTimeout(timeoutId);
-    timeoutId = null;
   };
 
   return { open, takeScramble, waitForScramble, startRefilling, stopRefilling };

@@ -3,7 +3,7 @@
  * 0 (solved) to `size` - 1. `readValue(state)` gives a state's value, and
  * `moveTable[value * moveSet.length + moveIndex]` the value after a move.
  */
-import { findPlacement } from './pieces';
+import { createSolvedState, findPlacement } from './pieces';
 import { runInSteps } from './taskHelpers';
 
 const VALUES_PER_STEP = 64;
@@ -23,11 +23,14 @@ const defineAspect = (pieces, slots, getTerm) => {
     return termBySticker;
   });
 
-  /** Returns the key after `permutation` has moved the reference stickers on from `positions`. */
-  const computeKey = (positions, permutation) => {
+  /**
+   * Returns the key once `permutation` has moved the reference stickers, whose positions start at
+   * `positions[offset]`.
+   */
+  const computeKey = (positions, offset, permutation) => {
     let key = 0;
-    for (let index = positions.length - 1; index >= 0; index -= 1) {
-      key += terms[index][permutation[positions[index]]];
+    for (let index = terms.length - 1; index >= 0; index -= 1) {
+      key += terms[index][permutation[positions[offset + index]]];
     }
     return key;
   };
@@ -54,44 +57,45 @@ export const trackPlacements = (pieces) => {
   return defineAspect(pieces, pieces, getTerm);
 };
 
-/** Numbers the reachable values breadth-first and records what each base move does to them. */
+/**
+ * Numbers the reachable values breadth-first. Returns what each base move does to them, and in
+ * `positions` the reference stickers of one state per value, concatenated.
+ */
 function* enumerateValues({ solvedPositions, computeKey }, basePermutations) {
-  const identity = basePermutations[0].map((_, sticker) => sticker);
-  const valueByKey = new Map([[computeKey(solvedPositions, identity), 0]]);
-  const positionsByValue = [solvedPositions];
+  const pieceCount = solvedPositions.length;
+  const solvedKey = computeKey(solvedPositions, 0, createSolvedState(basePermutations[0].length));
+  const valueByKey = new Map([[solvedKey, 0]]);
+  const positions = [...solvedPositions];
   const transitions = basePermutations.map(() => []);
 
-  const expandValue = (positions) => {
+  const expandValue = (value) => {
+    const offset = value * pieceCount;
     basePermutations.forEach((permutation, baseIndex) => {
-      const key = computeKey(positions, permutation);
+      const key = computeKey(positions, offset, permutation);
       let nextValue = valueByKey.get(key);
       if (nextValue === undefined) {
-        nextValue = positionsByValue.length;
+        nextValue = valueByKey.size;
         valueByKey.set(key, nextValue);
-        positionsByValue.push(positions.map((sticker) => permutation[sticker]));
+        for (let index = 0; index < pieceCount; index += 1) {
+          positions.push(permutation[positions[offset + index]]);
+        }
       }
       transitions[baseIndex].push(nextValue);
     });
   };
 
-  for (let value = 0; value < positionsByValue.length; value += 1) {
-    expandValue(positionsByValue[value]);
+  for (let value = 0; value < valueByKey.size; value += 1) {
+    expandValue(value);
     if (value % VALUES_PER_STEP === 0) {
       yield;
     }
   }
-  return { valueByKey, positionsByValue, transitions };
+  return { valueByKey, positions: new Uint8Array(positions), transitions };
 }
 
-/** Builds the coordinate whose values are those of `aspect` that `moveSet` can reach. */
-export function* buildCoordinate(aspect, moveSet) {
-  const { solvedPositions, computeKey } = aspect;
-  const { valueByKey, positionsByValue, transitions } = yield* enumerateValues(
-    aspect,
-    moveSet.filter((move) => move.isBaseMove).map((move) => move.permutation),
-  );
-
-  const size = positionsByValue.length;
+/** Derives every move's column from the `transitions` of the base moves. */
+function* buildMoveTable(transitions, moveSet) {
+  const size = transitions[0].length;
   const rowLength = moveSet.length;
   const moveTable = new Uint16Array(size * rowLength);
   let baseIndex = -1;
@@ -103,9 +107,25 @@ export function* buildCoordinate(aspect, moveSet) {
       moveTable[entry] = transition[isBaseMove ? value : moveTable[entry - 1]];
     });
   }
+  return moveTable;
+}
 
-  const readValue = (state) => valueByKey.get(computeKey(solvedPositions, state));
-  return { size, moveTable, readValue, positionsByValue, computeKey };
+/** Builds the coordinate whose values are those of `aspect` that `moveSet` can reach. */
+export function* buildCoordinate(aspect, moveSet) {
+  const { solvedPositions, computeKey } = aspect;
+  const { valueByKey, positions, transitions } = yield* enumerateValues(
+    aspect,
+    moveSet.filter((move) => move.isBaseMove).map((move) => move.permutation),
+  );
+  const pieceCount = solvedPositions.length;
+  return {
+    size: valueByKey.size,
+    moveTable: yield* buildMoveTable(transitions, moveSet),
+    readValue: (state) => valueByKey.get(computeKey(solvedPositions, 0, state)),
+    getPositions: (value) =>
+      Array.from(positions.subarray(value * pieceCount, (value + 1) * pieceCount)),
+    computeKeyAfter: (value, permutation) => computeKey(positions, value * pieceCount, permutation),
+  };
 }
 
 /**
@@ -119,14 +139,14 @@ export function* buildSplitPermutationCoordinate(pieces, moveSet) {
   const first = yield* buildCoordinate(trackPermutation(firstHalf, pieces), moveSet);
   const second = yield* buildCoordinate(trackPermutation(secondHalf, pieces), moveSet);
 
-  const combination = trackCombination(firstHalf, pieces);
-  const identity = moveSet[0].permutation.map((_, sticker) => sticker);
+  const { computeKey } = trackCombination(firstHalf, pieces);
+  const solvedState = createSolvedState(moveSet[0].permutation.length);
+  const getSlotMask = (half, value) => computeKey(half.getPositions(value), 0, solvedState);
   const allSlotsMask = 2 ** pieces.length - 1;
   const secondValuesByFreeSlots = Array.from({ length: allSlotsMask }, () => []);
   const orderBySecondValue = new Uint8Array(second.size);
   yield* runInSteps(second.size, VALUES_PER_STEP, (value) => {
-    const freeSlots =
-      allSlotsMask ^ combination.computeKey(second.positionsByValue[value], identity);
+    const freeSlots = allSlotsMask ^ getSlotMask(second, value);
     orderBySecondValue[value] = secondValuesByFreeSlots[freeSlots].length;
     secondValuesByFreeSlots[freeSlots].push(value);
   });
@@ -136,7 +156,7 @@ export function* buildSplitPermutationCoordinate(pieces, moveSet) {
   const rowLength = moveSet.length;
   const moveTable = new Uint16Array(size * rowLength);
   yield* runInSteps(first.size, VALUES_PER_STEP / 4, (firstValue) => {
-    const slots = combination.computeKey(first.positionsByValue[firstValue], identity);
+    const slots = getSlotMask(first, firstValue);
     secondValuesByFreeSlots[slots].forEach((secondValue, order) => {
       const row = (firstValue * orderCount + order) * rowLength;
       for (let moveIndex = 0; moveIndex < rowLength; moveIndex += 1) {

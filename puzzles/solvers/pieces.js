@@ -39,7 +39,8 @@ export const findPlacement = (slots, sticker) => {
   return { slot, orientation: slots[slot].indexOf(sticker) };
 };
 
-export const createSolvedState = (points) => points.map((_, sticker) => sticker);
+export const createSolvedState = (stickerCount) =>
+  Array.from({ length: stickerCount }, (_, sticker) => sticker);
 
 /** Returns `state` with each of `pieces` at the `{ slot, orientation }` given in `placements`. */
 export const arrangePieces = (state, pieces, placements) => {

@@ -24,7 +24,7 @@ export function* buildPocketCubeSolver() {
   ]);
 
   const drawState = (random) =>
-    arrangePieces(createSolvedState(points), corners, drawPlacements(corners, random));
+    arrangePieces(createSolvedState(points.length), corners, drawPlacements(corners, random));
 
   return { drawState, findSolution };
 }

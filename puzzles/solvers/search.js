@@ -1,32 +1,50 @@
 /**
- * A search space is `{ moveSet, coordinates, estimateDistance }`. A node is the values of its three
- * coordinates, and the goal is (0, 0, 0). `estimateDistance(first, second, third)` is a lower bound
- * on the moves from a node to the goal.
+ * A search space is `{ moveSet, coordinates, mayReachGoal }`. A node is the values of its three
+ * coordinates, and the goal is (0, 0, 0). `mayReachGoal(first, second, third, maxDistance)` is
+ * false only if the node is more than `maxDistance` moves from the goal.
  */
 
-const NODES_PER_STEP = 48;
+const NODES_PER_STEP = 64;
 
-/** Returns the hot loop, as a plain function because interpreters run generators more slowly. */
-const createMoveFilter = ({ moveSet, coordinates, estimateDistance }) => {
-  const [firstTable, secondTable, thirdTable] = coordinates.map(({ moveTable }) => moveTable);
+/**
+ * Advances `search` by at most NODES_PER_STEP nodes. Returns true if it stopped at the goal, with
+ * the moves in `search.path`. A plain function, because interpreters run generators more slowly.
+ */
+const advanceSearch = ({ space, stack, path, firstMoves, successors }) => {
+  const { moveSet, coordinates, mayReachGoal } = space;
+  const firstTable = coordinates[0].moveTable;
+  const secondTable = coordinates[1].moveTable;
+  const thirdTable = coordinates[2].moveTable;
   const rowLength = moveSet.length;
+  const { length } = path;
 
-  return ({ first, second, third }, moveIndexes, maxDistance) => {
-    const firstRow = first * rowLength;
-    const secondRow = second * rowLength;
-    const thirdRow = third * rowLength;
-    const children = [];
-    for (let index = moveIndexes.length - 1; index >= 0; index -= 1) {
-      const moveIndex = moveIndexes[index];
-      const nextFirst = firstTable[firstRow + moveIndex];
-      const nextSecond = secondTable[secondRow + moveIndex];
-      const nextThird = thirdTable[thirdRow + moveIndex];
-      if (estimateDistance(nextFirst, nextSecond, nextThird) <= maxDistance) {
-        children.push({ first: nextFirst, second: nextSecond, third: nextThird, moveIndex });
-      }
+  for (let nodeCount = 0; nodeCount < NODES_PER_STEP && stack.length > 0; nodeCount += 1) {
+    const node = stack.pop();
+    const { depth } = node;
+    let moveIndexes = firstMoves;
+    if (depth > 0) {
+      path[depth - 1] = node.moveIndex;
+      moveIndexes = successors[node.moveIndex];
     }
-    return children;
-  };
+    if (depth < length) {
+      const firstRow = node.first * rowLength;
+      const secondRow = node.second * rowLength;
+      const thirdRow = node.third * rowLength;
+      const remainingLength = length - depth - 1;
+      for (let index = moveIndexes.length - 1; index >= 0; index -= 1) {
+        const moveIndex = moveIndexes[index];
+        const first = firstTable[firstRow + moveIndex];
+        const second = secondTable[secondRow + moveIndex];
+        const third = thirdTable[thirdRow + moveIndex];
+        if (mayReachGoal(first, second, third, remainingLength)) {
+          stack.push({ first, second, third, moveIndex, depth: depth + 1 });
+        }
+      }
+    } else if (node.first === 0 && node.second === 0 && node.third === 0) {
+      return true;
+    }
+  }
+  return false;
 };
 
 /**
@@ -35,36 +53,23 @@ const createMoveFilter = ({ moveSet, coordinates, estimateDistance }) => {
  * runs on each path found, and the search returns its first result that is not null.
  */
 export function* searchExactLength(space, state, length, { firstMoves, successors, completePath }) {
-  const [first, second, third] = space.coordinates.map(({ readValue }) => readValue(state));
-  if (space.estimateDistance(first, second, third) > length) {
+  const first = space.coordinates[0].readValue(state);
+  const second = space.coordinates[1].readValue(state);
+  const third = space.coordinates[2].readValue(state);
+  if (!space.mayReachGoal(first, second, third, length)) {
     return null;
   }
-  const listChildren = createMoveFilter(space);
+  const stack = [{ first, second, third, moveIndex: -1, depth: 0 }];
   const path = new Array(length).fill(0);
-  let nodeCount = 0;
-
-  function* visitNode(node, depth, moveIndexes) {
-    nodeCount += 1;
-    if (nodeCount % NODES_PER_STEP === 0) {
-      yield;
-    }
-    if (depth === length) {
-      if (node.first !== 0 || node.second !== 0 || node.third !== 0) {
-        return null;
-      }
-      return completePath ? yield* completePath(path) : path;
-    }
-    const children = listChildren(node, moveIndexes, length - depth - 1);
-    for (let index = 0; index < children.length; index += 1) {
-      const child = children[index];
-      path[depth] = child.moveIndex;
-      const result = yield* visitNode(child, depth + 1, successors[child.moveIndex]);
+  const search = { space, stack, path, firstMoves, successors };
+  while (stack.length > 0) {
+    if (advanceSearch(search)) {
+      const result = completePath ? yield* completePath(path) : path;
       if (result) {
         return result;
       }
     }
-    return null;
+    yield;
   }
-
-  return yield* visitNode({ first, second, third, moveIndex: -1 }, 0, firstMoves);
+  return null;
 }

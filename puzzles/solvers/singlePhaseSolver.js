@@ -1,10 +1,9 @@
 import { buildCoordinate } from './coordinates';
 import { drawMoveOrder, listSuccessors } from './moveSets';
-import { createNearGoalTable, visitNodesNearGoal } from './nearGoalTable';
+import { buildNearGoalTable } from './nearGoalTable';
 import { searchExactLength } from './search';
 
-/** About 12,000 states are this near; the sizes are primes, which spread the keys evenly. */
-const NEAR_GOAL_OPTIONS = { radius: 5, bitCount: 2_097_143, byteCount: 65_521 };
+const NEAR_GOAL_RADIUS = 5;
 
 /** Fills the search's third coordinate for a puzzle that needs only two. */
 const createConstantCoordinate = (moveSet) => ({
@@ -16,18 +15,19 @@ const createConstantCoordinate = (moveSet) => ({
 export function* buildSinglePhaseSolver(puzzle, moveSet, aspects) {
   const major = yield* buildCoordinate(aspects[0], moveSet);
   const minor = yield* buildCoordinate(aspects[1], moveSet);
-  const minorSize = minor.size;
-  const { recordDistance, getLowerBound } = createNearGoalTable(NEAR_GOAL_OPTIONS);
-  const space = {
+  const coordinates = [major, minor, createConstantCoordinate(moveSet)];
+  const mayReachGoal = yield* buildNearGoalTable({
     moveSet,
-    coordinates: [major, minor, createConstantCoordinate(moveSet)],
-    estimateDistance: (first, second) => getLowerBound(first * minorSize + second),
-  };
-  yield* visitNodesNearGoal(space, NEAR_GOAL_OPTIONS.radius, (first, second, _, moveDistance) => {
-    const key = first * minorSize + second;
-    recordDistance(key, moveDistance);
-    return key;
+    coordinates,
+    // The table is small enough with the identity, symmetry 0, as its only symmetry.
+    symmetryMasks: new Uint16Array(major.size).fill(1),
+    firstSymmetries: new Uint8Array(major.size),
+    computeNodeKey: (majorValue, minorValue) => majorValue * minor.size + minorValue,
+    radius: NEAR_GOAL_RADIUS,
+    bitCount: 2_097_143,
+    byteCount: 65_521,
   });
+  const space = { moveSet, coordinates, mayReachGoal };
   const successors = listSuccessors(puzzle, moveSet);
 
   function* findSolution(state, length, random) {
@@ -35,5 +35,5 @@ export function* buildSinglePhaseSolver(puzzle, moveSet, aspects) {
     return path && path.map((moveIndex) => moveSet[moveIndex]);
   }
 
-  return { coordinates: [major, minor], findSolution };
+  return { coordinates, findSolution };
 }

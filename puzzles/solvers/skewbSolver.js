@@ -22,11 +22,11 @@ export function* buildSkewbSolver() {
   // Each of the 8,748 corner values occurs with each of the 360 centre values.
   const drawState = (random) =>
     pieceGroups.reduce((state, pieces, groupIndex) => {
-      const { size, positionsByValue } = coordinates[groupIndex];
-      const positions = positionsByValue[drawIndex(size, random)];
+      const { size, getPositions } = coordinates[groupIndex];
+      const positions = getPositions(drawIndex(size, random));
       const placements = positions.map((sticker) => findPlacement(pieces, sticker));
       return arrangePieces(state, pieces, placements);
-    }, createSolvedState(points));
+    }, createSolvedState(points.length));
 
   return { drawState, findSolution };
 }
