@@ -8,3 +8,10 @@ export const createSeededRandom = (seed) => {
     return ((bits ^ (bits >>> 15)) >>> 0) / 2 ** 32;
   };
 };
+
+/** Returns a deterministic replacement for `randomUUID`. */
+export const createSeededIds = (seed) => {
+  const random = createSeededRandom(seed);
+  const drawHexDigit = () => Math.floor(random() * 16).toString(16);
+  return () => 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, drawHexDigit);
+};
