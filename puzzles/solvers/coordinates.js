@@ -3,7 +3,7 @@
  * 0 (solved) to `size` - 1. `readValue(state)` gives a state's value, and
  * `moveTable[value * moveSet.length + moveIndex]` the value after a move.
  */
-import { createSolvedState, findPlacement } from './pieces';
+import { createSolvedState, locateSticker } from './pieces';
 import { runInSteps } from './taskHelpers';
 
 const VALUES_PER_STEP = 64;
@@ -14,7 +14,7 @@ const VALUES_PER_STEP = 64;
  */
 const defineAspect = (pieces, slots, getTerm) => {
   const slotStickers = slots.flat();
-  const placements = slotStickers.map((sticker) => findPlacement(slots, sticker));
+  const placements = slotStickers.map((sticker) => locateSticker(slots, sticker));
   const terms = pieces.map((_, pieceIndex) => {
     const termBySticker = new Int32Array(Math.max(...slotStickers) + 1);
     slotStickers.forEach((sticker, index) => {

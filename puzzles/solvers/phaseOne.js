@@ -15,9 +15,9 @@ import { runInSteps } from './taskHelpers';
 const NEAR_GOAL_RADIUS = 7;
 const VALUES_PER_STEP = 32;
 
-/** A node's key has three bit fields: slice class, twist (12 bits) and one flip bit per edge slot. */
-const TWIST_SHIFT = 12;
-const SLICE_CLASS_SHIFT = 24;
+/** A node's key has three bit fields: twist class, slice (9 bits) and one flip bit per edge slot. */
+const SLICE_SHIFT = 12;
+const TWIST_CLASS_SHIFT = 21;
 
 /** Tabulates `computeField(value, symmetry)` at `value * SYMMETRY_COUNT + symmetry`. */
 function* buildKeyFields({ size }, computeField) {
@@ -31,35 +31,31 @@ function* buildKeyFields({ size }, computeField) {
 }
 
 export function* buildPhaseOneSpace({ corners, edges, sliceEdges }, moveSet, symmetries) {
-  const sliceCoordinate = yield* buildCoordinate(trackCombination(sliceEdges, edges), moveSet);
   const twistCoordinate = yield* buildCoordinate(trackOrientations(corners), moveSet);
   const flipCoordinate = yield* buildCoordinate(trackOrientations(edges), moveSet);
-  const coordinates = [sliceCoordinate, twistCoordinate, flipCoordinate];
+  const sliceCoordinate = yield* buildCoordinate(trackCombination(sliceEdges, edges), moveSet);
+  const coordinates = [twistCoordinate, flipCoordinate, sliceCoordinate];
 
   const { classIndexes, symmetryMasks, firstSymmetries } = yield* buildSymmetryClasses(
-    sliceCoordinate,
+    twistCoordinate,
     moveSet,
     symmetries,
-  );
-  const twistImages = yield* buildSymmetryTable(twistCoordinate, moveSet, symmetries);
-  const twistFields = yield* buildKeyFields(
-    twistCoordinate,
-    (twist, symmetry) => twistImages[twist * SYMMETRY_COUNT + symmetry] << TWIST_SHIFT,
   );
   const flipFields = yield* buildKeyFields(flipCoordinate, (flip, symmetry) =>
     flipCoordinate.computeKeyAfter(flip, symmetries[symmetry]),
   );
+  const sliceImages = yield* buildSymmetryTable(sliceCoordinate, moveSet, symmetries);
   const sliceFields = yield* buildKeyFields(sliceCoordinate, (slice, symmetry) => {
     // Exchanging x and z makes the other sticker of each slice edge its reference sticker.
     const toggledFlipBits = exchangesAxes(symmetry)
       ? sliceCoordinate.computeKeyAfter(slice, symmetries[symmetry])
       : 0;
-    return (classIndexes[slice] << SLICE_CLASS_SHIFT) | toggledFlipBits;
+    return (sliceImages[slice * SYMMETRY_COUNT + symmetry] << SLICE_SHIFT) | toggledFlipBits;
   });
 
-  const computeNodeKey = (slice, twist, flip, symmetry) =>
+  const computeNodeKey = (twist, flip, slice, symmetry) =>
+    (classIndexes[twist] << TWIST_CLASS_SHIFT) ^
     sliceFields[slice * SYMMETRY_COUNT + symmetry] ^
-    twistFields[twist * SYMMETRY_COUNT + symmetry] ^
     flipFields[flip * SYMMETRY_COUNT + symmetry];
 
   const mayReachGoal = yield* buildNearGoalTable({
@@ -69,7 +65,7 @@ export function* buildPhaseOneSpace({ corners, edges, sliceEdges }, moveSet, sym
     firstSymmetries,
     computeNodeKey,
     radius: NEAR_GOAL_RADIUS,
-    bitCount: 40_000_003,
+    bitCount: 24_000_001,
     byteCount: 1_000_003,
   });
   return { moveSet, coordinates, mayReachGoal };

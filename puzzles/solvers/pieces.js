@@ -34,7 +34,7 @@ export const listPieces = (points, stickerCount, includesCentre = () => true) =>
 };
 
 /** Returns the `{ slot, orientation }` of a piece whose reference sticker lies at `sticker`. */
-export const findPlacement = (slots, sticker) => {
+export const locateSticker = (slots, sticker) => {
   const slot = slots.findIndex((stickers) => stickers.includes(sticker));
   return { slot, orientation: slots[slot].indexOf(sticker) };
 };

@@ -3,7 +3,7 @@ import { getPuzzle } from '../puzzleTable';
 import { drawIndex } from '../sampling';
 import { trackPlacements } from './coordinates';
 import { buildMoveSet } from './moveSets';
-import { arrangePieces, createSolvedState, findPlacement, listPieces } from './pieces';
+import { arrangePieces, createSolvedState, locateSticker, listPieces } from './pieces';
 import { buildSinglePhaseSolver } from './singlePhaseSolver';
 
 export function* buildSkewbSolver() {
@@ -24,7 +24,7 @@ export function* buildSkewbSolver() {
     pieceGroups.reduce((state, pieces, groupIndex) => {
       const { size, getPositions } = coordinates[groupIndex];
       const positions = getPositions(drawIndex(size, random));
-      const placements = positions.map((sticker) => findPlacement(pieces, sticker));
+      const placements = positions.map((sticker) => locateSticker(pieces, sticker));
       return arrangePieces(state, pieces, placements);
     }, createSolvedState(points.length));
 

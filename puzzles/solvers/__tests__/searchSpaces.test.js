@@ -12,7 +12,7 @@ import { buildSymmetries } from '../symmetries';
 const points = listCubeStickerPoints(3);
 
 describe.each([
-  { name: 'one', buildSpace: buildPhaseOneSpace, expectedSizes: [495, 2187, 2048] },
+  { name: 'one', buildSpace: buildPhaseOneSpace, expectedSizes: [2187, 2048, 495] },
   {
     name: 'two',
     buildSpace: buildPhaseTwoSpace,
