@@ -16,6 +16,7 @@ const createAppProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/app/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns,
 });
 
@@ -26,6 +27,8 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/__tests__/*.test.js'],
+      setupFiles: ['<rootDir>/test/setupLogic.js'],
+      transform: { '\\.m?js$': 'babel-jest' },
       transformIgnorePatterns,
     },
     createAppProject('ios'),
