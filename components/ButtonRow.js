@@ -11,7 +11,7 @@ const ButtonRow = ({ children }) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
-  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });
 
 export default ButtonRow;

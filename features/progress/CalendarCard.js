@@ -28,22 +28,25 @@ const DayCell = ({ date, count }) => {
     >
       <View style={[styles.day, hasSolves && { backgroundColor: palette.accent }]}>
         <AppText
-          variant="caption"
+          variant={hasSolves ? 'label' : 'caption'}
           tone={hasSolves ? 'inverseInk' : 'mutedInk'}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {date.getDate()}
         </AppText>
+        {hasSolves && (
+          <AppText
+            variant="caption"
+            tone="inverseInk"
+            style={styles.count}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {`×${count}`}
+          </AppText>
+        )}
       </View>
-      <AppText
-        variant="caption"
-        tone="mutedInk"
-        style={styles.count}
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
-        {hasSolves ? count : ''}
-      </AppText>
     </View>
   );
 };
@@ -95,17 +98,16 @@ const CalendarCard = ({ timeline }) => {
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
-  cell: { width: '14.28%', alignItems: 'center' },
-  weekday: { paddingBottom: 4, textAlign: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '14.28%', padding: 1.5 },
+  weekday: { textAlign: 'center' },
   day: {
-    width: 30,
-    height: 28,
+    minHeight: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.button,
   },
-  count: { minHeight: 16, fontSize: 11 },
+  count: { fontSize: 11, lineHeight: 13 },
 });
 
 export default CalendarCard;

@@ -55,10 +55,10 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.section,
-    rowGap: SPACING.tight,
+    justifyContent: 'space-between',
+    gap: SPACING.tight,
   },
-  entry: { flexGrow: 1, minWidth: '44%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  entry: { minWidth: '46%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 10, height: 10, borderRadius: 5 },
   label: { flexGrow: 1 },
 });

@@ -27,7 +27,7 @@ const RecordEntry = ({ record, puzzle }) => {
 
   return (
     <View style={[styles.entry, { borderColor: palette.divider }]} accessible testID="world-record">
-      <View style={styles.times}>
+      <View style={styles.line}>
         <View>
           <AppText variant="caption" tone="mutedInk">
             {isSingle ? 'Single' : 'Average'}
@@ -43,9 +43,17 @@ const RecordEntry = ({ record, puzzle }) => {
           </AppText>
         </View>
       </View>
-      <AppText variant="label">{record.holder}</AppText>
+      <View style={styles.line}>
+        <AppText variant="label">{record.holder}</AppText>
+        <AppText variant="caption" tone="mutedInk">
+          {record.country}
+        </AppText>
+      </View>
       <AppText variant="caption" tone="mutedInk">
-        {`${record.country} · ${record.competition} · ${formatCalendarDay(record.date)}`}
+        {record.competition}
+      </AppText>
+      <AppText variant="caption" tone="mutedInk">
+        {formatCalendarDay(record.date)}
       </AppText>
     </View>
   );
@@ -63,7 +71,7 @@ const PuzzleRecordsCard = ({ puzzle }) => (
 
 const styles = StyleSheet.create({
   entry: { gap: 2, paddingTop: SPACING.row, borderTopWidth: 1 },
-  times: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.row },
+  line: { flexDirection: 'row', alignItems: 'baseline', flexWrap: 'wrap', columnGap: SPACING.row },
   ownBest: { flexGrow: 1, alignItems: 'flex-end' },
 });
 

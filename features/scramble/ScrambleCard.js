@@ -12,7 +12,7 @@ import ScrambleText from './ScrambleText';
 const ScrambleCard = ({ layout }) => {
   const { text, isRetry } = useScramble();
   const { orientation } = getPuzzle(useSetting('activePuzzle'));
-  const { fontSize, isOverflowing } = fitScrambleText(layout, text ?? '');
+  const { fontSize, maxWidth, isOverflowing } = fitScrambleText(layout, text ?? '');
   const captions = [isRetry && 'Retry', orientation, isOverflowing && 'Scroll for more'];
 
   return (
@@ -30,14 +30,14 @@ const ScrambleCard = ({ layout }) => {
         >
           <ScrambleText
             text={text}
-            style={[styles.text, { fontSize, lineHeight: getLineHeight(fontSize) }]}
+            style={[styles.text, { fontSize, maxWidth, lineHeight: getLineHeight(fontSize) }]}
             testID="scramble"
           />
         </ScrollView>
       )}
       <AppText
         variant="caption"
-        tone={isRetry ? 'accent' : 'mutedInk'}
+        tone={isRetry || isOverflowing ? 'accent' : 'mutedInk'}
         style={styles.caption}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -52,7 +52,7 @@ const ScrambleCard = ({ layout }) => {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, paddingTop: SCRAMBLE_PADDING },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SCRAMBLE_PADDING },
-  text: { textAlign: 'center' },
+  text: { alignSelf: 'center', textAlign: 'center' },
   caption: { minHeight: CAPTION_HEIGHT, paddingTop: 2, textAlign: 'center' },
 });
 

@@ -3,6 +3,8 @@ import { MONO_ADVANCE, SPACING } from '../../utils/tokens';
 
 const MAX_FONT_SIZE = 22;
 const MIN_FONT_SIZE = 14;
+const MIN_COLUMN_COUNT = 12;
+const WIDTH_TOLERANCE_COLUMNS = 0.5;
 export const SCRAMBLE_PADDING = SPACING.small;
 export const CAPTION_HEIGHT = 23;
 const BORDER_WIDTHS = 2;
@@ -19,8 +21,14 @@ const getCharactersPerMove = ({ size }) => {
   return size >= 4 ? 3.4 : 2.9;
 };
 
-const getColumnCount = ({ width, fontScale }, fontSize) =>
-  Math.floor((width - HORIZONTAL_INSET) / (fontSize * fontScale * MONO_ADVANCE));
+/** Some renderers round each character's advance to a whole pixel. */
+const getCharacterWidth = ({ fontScale }, fontSize) => {
+  const advance = fontSize * fontScale * MONO_ADVANCE;
+  return Math.max(advance, Math.round(advance));
+};
+
+const getColumnCount = (frame, fontSize) =>
+  Math.floor((frame.width - HORIZONTAL_INSET) / getCharacterWidth(frame, fontSize));
 
 const getCardHeight = ({ fontScale }, fontSize, lineCount) =>
   Math.ceil(lineCount * getLineHeight(fontSize) * fontScale) + VERTICAL_INSET;
@@ -68,6 +76,16 @@ export const computeScrambleLayout = ({ puzzle, length, width, maxHeight, fontSc
   };
 };
 
+/** The narrowest width that needs no extra line, so that the last line is not a lone move. */
+const getBalancedWidth = (layout, fontSize, text) => {
+  let columnCount = getColumnCount(layout, fontSize);
+  const lineCount = countLines(text, columnCount);
+  while (columnCount > MIN_COLUMN_COUNT && countLines(text, columnCount - 1) === lineCount) {
+    columnCount -= 1;
+  }
+  return (columnCount + WIDTH_TOLERANCE_COLUMNS) * getCharacterWidth(layout, fontSize);
+};
+
 /** Returns the largest `fontSize` at which `text` fits the card, and whether none does. */
 export const fitScrambleText = (layout, text) => {
   const isFitting = (fontSize) => {
@@ -75,5 +93,9 @@ export const fitScrambleText = (layout, text) => {
     return getCardHeight(layout, fontSize, lineCount) <= layout.height;
   };
   const fontSize = findLargestFontSize(layout.fontSize, isFitting);
-  return { fontSize, isOverflowing: !isFitting(fontSize) };
+  return {
+    fontSize,
+    maxWidth: getBalancedWidth(layout, fontSize, text),
+    isOverflowing: !isFitting(fontSize),
+  };
 };

@@ -1,12 +1,16 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import useColumnWidth from '../../hooks/useColumnWidth';
 import useTaskResult from '../../hooks/useTaskResult';
 import { findTargetMs, getCurrentAverage } from '../../logbook/statistics/averages';
 import { getMetric } from '../../logbook/statistics/metrics';
 import { getPuzzle } from '../../puzzles/puzzleTable';
 import { formatDuration, formatResult, formatResultForSpeech } from '../../utils/timeText';
 import { COMPACT_FONT_SCALE, SPACING } from '../../utils/tokens';
+
+/** Below this width, two averages with minutes fit on one line only in smaller type. */
+const COMPACT_WIDTH = 340;
 
 const describeTarget = (targetMs, metric) =>
   targetMs === Infinity
@@ -15,6 +19,8 @@ const describeTarget = (targetMs, metric) =>
 
 const AverageFigure = ({ session, metric }) => {
   const resultMs = getCurrentAverage(session, metric)?.resultMs ?? null;
+  const text = formatResult(resultMs);
+  const isCompact = useColumnWidth() < COMPACT_WIDTH && text.includes(':');
 
   return (
     <View
@@ -27,11 +33,11 @@ const AverageFigure = ({ session, metric }) => {
         {metric.id}
       </AppText>
       <AppText
-        variant="mono"
+        variant={isCompact ? 'monoCaption' : 'mono'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         testID={`timer-${metric.id}`}
       >
-        {formatResult(resultMs)}
+        {text}
       </AppText>
     </View>
   );

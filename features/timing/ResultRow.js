@@ -23,7 +23,7 @@ const ResultRow = () => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  toggle: { minWidth: '17%' },
+  toggle: { minWidth: '16%' },
 });
 
 export default ResultRow;

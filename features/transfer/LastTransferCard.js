@@ -106,7 +106,7 @@ const LastTransferCard = () => {
 };
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center' },
+  link: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
   linkText: { flex: 1 },
 });
 

@@ -11,7 +11,7 @@ import RestoreButton from './RestoreButton';
 const describeBackupStatus = (snapshot) => {
   const { lastBackup } = snapshot;
   return lastBackup
-    ? `Last backup: ${formatDateTime(lastBackup.createdAt)}. ${formatCount(lastBackup.addedSolveCount, 'solve')} since.`
+    ? `Last backup: ${formatDateTime(lastBackup.createdAt)}.\n${formatCount(lastBackup.addedSolveCount, 'solve')} since.`
     : `No backup yet. ${formatCount(countAllSolves(snapshot), 'solve')} on this device only.`;
 };
 
