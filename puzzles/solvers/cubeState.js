@@ -16,7 +16,7 @@ const getParity = (placements) =>
     0,
   ) % 2;
 
-/** Draws uniformly from the reachable states, whose corner and edge permutations agree in parity. */
+/** Draws uniformly from the states whose corner and edge permutations agree in parity. */
 export const drawCubeState = ({ points, corners, edges }, random) => {
   const cornerPlacements = drawPlacements(corners, random);
   const edgePlacements = drawPlacements(edges, random);

@@ -27,8 +27,8 @@ export function* buildMoveSet({ puzzle, points, turnPoint, includesMove = () => 
 }
 
 /**
- * For each of `previousMoves`, lists the indexes in `moveSet` that a search may try next. Moves that
- * commute are tried in one order only, which also rules out three moves in a row on one axis.
+ * For each of `previousMoves`, lists the indexes in `moveSet` that a search may try next. Moves
+ * that commute are tried in one order only, which also rules out three in a row on one axis.
  */
 export const listSuccessors = (puzzle, moveSet, previousMoves = moveSet) =>
   previousMoves.map((previous) =>

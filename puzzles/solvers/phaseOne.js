@@ -15,7 +15,7 @@ import { runInSteps } from './taskHelpers';
 const NEAR_GOAL_RADIUS = 7;
 const VALUES_PER_STEP = 32;
 
-/** A node's key has three bit fields: twist class, slice (9 bits) and one flip bit per edge slot. */
+/** A node's key has three bit fields: twist class, slice (9 bits) and flip (a bit per slot). */
 const SLICE_SHIFT = 12;
 const TWIST_CLASS_SHIFT = 21;
 

@@ -9,7 +9,7 @@ import { drawIndex, drawPermutation } from '../sampling';
 /** The reference sticker is the one on U or D or, failing that, the one on F or B. */
 const AXES_BY_REFERENCE_PRIORITY = [1, 2, 0];
 
-/** Lists the pieces that have `stickerCount` stickers and whose centre satisfies `includesCentre`. */
+/** Lists the pieces with `stickerCount` stickers whose centre satisfies `includesCentre`. */
 export const listPieces = (points, stickerCount, includesCentre = () => true) => {
   const size = Math.max(...points.flat());
   const getPriority = (sticker) =>

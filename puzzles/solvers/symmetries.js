@@ -66,8 +66,8 @@ export function* buildSymmetryTable({ size, moveTable }, moveSet, symmetries) {
 }
 
 /**
- * Groups the symmetric values of `coordinate` into classes. Returns, by value, its class, a bit mask
- * of the symmetries that take it to the lowest value of that class, and the first of those.
+ * Groups the symmetric values of `coordinate` into classes. Returns, by value, its class, a bit
+ * mask of the symmetries that take it to the lowest value of that class, and the first of those.
  */
 export function* buildSymmetryClasses(coordinate, moveSet, symmetries) {
   const { size } = coordinate;

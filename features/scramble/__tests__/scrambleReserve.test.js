@@ -88,7 +88,7 @@ describe('on the first launch', () => {
     expect(random).not.toHaveBeenCalled();
   });
 
-  it('serves no second random-move scramble after a reload that looks like a first launch', async () => {
+  it('serves no second random-move scramble if isFirstLaunch is true again', async () => {
     const store = createSideFile();
     takeDefault(await launchReserve(store, { isFirstLaunch: true }), '3x3');
     expect(takeDefault(await launchReserve(store, { isFirstLaunch: true }), '3x3')).toBeNull();
