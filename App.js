@@ -9,6 +9,7 @@ import { ToastProvider } from './contexts/ToastContext';
 import DamagedStoreNotice from './features/startup/DamagedStoreNotice';
 import ErrorBoundary from './features/startup/ErrorBoundary';
 import StartupGate from './features/startup/StartupGate';
+import { ImportFileProvider } from './features/transfer/import/ImportFileContext';
 import HistoryScreen from './screens/HistoryScreen';
 import ImportScreen from './screens/ImportScreen';
 import PreviewScreen from './screens/PreviewScreen';
@@ -49,7 +50,9 @@ const renderApp = (damagedFileName) => (
     <ErrorBoundary>
       <ToastProvider>
         <DialogProvider>
-          <AppNavigation />
+          <ImportFileProvider>
+            <AppNavigation />
+          </ImportFileProvider>
           {damagedFileName && <DamagedStoreNotice fileName={damagedFileName} />}
         </DialogProvider>
       </ToastProvider>

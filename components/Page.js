@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { COLUMN_MAX_WIDTH, COMPACT_FONT_SCALE, SPACING } from '../utils/tokens';
 import AppText from './AppText';
@@ -16,7 +16,11 @@ const Page = ({ title, subtitle, action, footer, isScrollable = true, children }
 
   return (
     <SafeAreaView style={styles.fill} role="main">
-      <KeyboardAvoidingView style={styles.fill} behavior="padding">
+      <KeyboardAvoidingView
+        style={styles.fill}
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+      >
         <View style={[pageStyles.column, styles.header]}>
           <Button
             icon="arrow-left"
@@ -25,7 +29,12 @@ const Page = ({ title, subtitle, action, footer, isScrollable = true, children }
             testID={isFocused ? 'back' : undefined}
           />
           <View style={styles.fill}>
-            <AppText variant="title" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <AppText
+              variant="title"
+              role="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {title}
             </AppText>
             {subtitle && (
@@ -45,6 +54,7 @@ const Page = ({ title, subtitle, action, footer, isScrollable = true, children }
           <ScrollView
             contentContainerStyle={[pageStyles.column, styles.content]}
             keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
             tabIndex={0}
           >
             {children}

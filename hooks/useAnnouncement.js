@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Speaks `message` when it changes. iOS has no live regions; elsewhere `aria-live` does this. */
+/** Speaks `message` on a phone when it changes. `aria-live` on text works only in a browser. */
 const useAnnouncement = (message) => {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
+    if (Platform.OS !== 'web') {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }
   }, [message]);

@@ -7,9 +7,15 @@ import { compareByCreatedAt } from './solve';
 
 export const BLOCK_CAPACITY = 512;
 
+const isInSolveOrder = (solves) =>
+  solves.every((solve, index) => index === 0 || solves[index - 1].createdAt <= solve.createdAt);
+
 /** Sorts `solves` by date. Ties keep their order in `solves`. */
-export const createSolveBlocks = (solves) =>
-  splitIntoChunks([...solves].sort(compareByCreatedAt), BLOCK_CAPACITY);
+export const createSolveBlocks = (solves) => {
+  // Stored solves are already in order, and not every engine's `sort` is linear for such input.
+  const ordered = isInSolveOrder(solves) ? solves : [...solves].sort(compareByCreatedAt);
+  return splitIntoChunks(ordered, BLOCK_CAPACITY);
+};
 
 // `concat` copies whole arrays at once, which is many times faster than `flat`.
 export const listSolves = (blocks) => [].concat(...blocks);

@@ -6,11 +6,9 @@ import ImportRow from '../features/transfer/import/ImportRow';
 import OtherPuzzlesCard from '../features/transfer/import/OtherPuzzlesCard';
 import useImportPlan from '../features/transfer/import/useImportPlan';
 
-const ImportScreen = ({ navigation, route }) => {
-  const { importFile } = route.params;
-  const { snapshot, plan, includesDoubtful, setIncludesDoubtful, setChoice } = useImportPlan(
-    importFile.sources,
-  );
+const ImportScreen = ({ navigation }) => {
+  const { importFile, snapshot, plan, includesDoubtful, setIncludesDoubtful, setChoice } =
+    useImportPlan();
   const { rows, otherPuzzleSources } = plan;
 
   return (

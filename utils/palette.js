@@ -1,4 +1,5 @@
 import { getContrast, getLuminance, mix, toHex } from 'color2k';
+import { SIGNAL_COLORS } from './tokens';
 
 export const BACKGROUNDS = [
   { name: 'Paper', color: '#F8F8F8' },
@@ -63,6 +64,7 @@ export const createPalette = (background) => {
     inverseInk: isDark ? BLACK : WHITE,
     mutedInk: ensureContrast(blendColors(background, ink, 0.64), TEXT_CONTRAST),
     border: ensureContrast(blendColors(background, ink, 0.3), OUTLINE_CONTRAST),
+    ready: isDark ? SIGNAL_COLORS.readyOnDark : SIGNAL_COLORS.readyOnLight,
     divider: blendColors(surface, ink, 0.14),
     accent: ensureContrast(isDark ? '#ff7b72' : '#c62828', TEXT_CONTRAST),
     positive: ensureContrast(isDark ? '#5fd68b' : '#007a38', TEXT_CONTRAST),

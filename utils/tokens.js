@@ -31,9 +31,10 @@ export const COMPACT_FONT_SCALE = 1.2;
 
 export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.35)';
 
-/** The timer's signal colours, the same on every background. */
+/** The timer's signal colours. */
 export const SIGNAL_COLORS = {
-  ready: '#00843d',
+  readyOnLight: '#00843d',
+  readyOnDark: '#3ddc84',
   firstWarning: '#ffd500',
   finalWarning: '#ff8a1f',
   overrun: '#c41e1e',

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import AppText from '../AppText';
 import TextField from '../TextField';
 import Dialog from './Dialog';
@@ -67,6 +68,7 @@ const PromptDialog = ({
   return (
     <Dialog
       title={title}
+      style={styles.topAligned}
       // Back is also how Android hides the keyboard, so a second press is easily accidental.
       onDismiss={text === initialText ? handleCancel : () => setIsConfirmingDiscard(true)}
       footer={
@@ -86,5 +88,10 @@ const PromptDialog = ({
     </Dialog>
   );
 };
+
+const styles = StyleSheet.create({
+  // At the top of the screen, no keyboard can cover the field.
+  topAligned: { marginBottom: 'auto' },
+});
 
 export default PromptDialog;

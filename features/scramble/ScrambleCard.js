@@ -50,7 +50,7 @@ const ScrambleCard = ({ layout }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, paddingTop: SCRAMBLE_PADDING },
+  card: { flexShrink: 1, gap: 0, padding: 0, paddingTop: SCRAMBLE_PADDING },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SCRAMBLE_PADDING },
   text: { alignSelf: 'center', textAlign: 'center' },
   caption: { minHeight: CAPTION_HEIGHT, paddingTop: 2, textAlign: 'center' },

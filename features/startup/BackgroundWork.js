@@ -1,4 +1,5 @@
 import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useLogbook, useSetting } from '../../contexts/LogbookContext';
 import useTaskResult from '../../hooks/useTaskResult';
 import { listPuzzleSessions } from '../../logbook/snapshot';
@@ -14,9 +15,9 @@ function* warmCaches(snapshot, puzzleId) {
   }
 }
 
-/** The work that starts after the first paint: drawing scrambles and warming the caches. */
+/** The work that starts after the first paint: drawing scrambles, warming caches, retrying writes. */
 const BackgroundWork = ({ reserve }) => {
-  const { snapshot } = useLogbook();
+  const { snapshot, savePendingChanges } = useLogbook();
   const puzzleId = useSetting('activePuzzle');
 
   useTaskResult(useCallback(() => warmCaches(snapshot.getValue(), puzzleId), [snapshot, puzzleId]));
@@ -25,6 +26,12 @@ const BackgroundWork = ({ reserve }) => {
     reserve.startRefilling();
     return reserve.stopRefilling;
   }, [reserve]);
+
+  // The system may end a backgrounded app, so a failed write gets one more attempt.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', savePendingChanges);
+    return () => subscription.remove();
+  }, [savePendingChanges]);
 
   return null;
 };

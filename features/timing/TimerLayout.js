@@ -34,7 +34,7 @@ const TimerLayout = ({ header, footer, isKeyboardEnabled, gap, restingFontSize }
     >
       <InertView
         isInert={isCovered}
-        style={[controlsStyle, { marginTop: insets.top, paddingVertical: gap }]}
+        style={[controlsStyle, styles.header, { marginTop: insets.top, paddingVertical: gap }]}
       >
         {header}
       </InertView>
@@ -63,6 +63,7 @@ const TimerLayout = ({ header, footer, isKeyboardEnabled, gap, restingFontSize }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, userSelect: 'none' },
+  header: { flexShrink: 1 },
   untouchable: { pointerEvents: 'none' },
   cancel: { position: 'absolute', zIndex: 2 },
 });

@@ -9,6 +9,7 @@ import { getInkColor } from '../../utils/palette';
 import { COMPACT_FONT_SCALE, RADII, SPACING } from '../../utils/tokens';
 import { formatResultForSpeech } from '../../utils/timeText';
 import { useScramble } from '../scramble/ScrambleContext';
+import { consumeBrowserTouches } from './consumeBrowserTouches';
 import { getPadAppearance } from './padAppearance';
 import PadDigits from './PadDigits';
 import { createResponderProps } from './responderProps';
@@ -23,7 +24,7 @@ const TimerPad = ({ timer: { state, sendEvent }, notice, restingFontSize }) => {
   const width = useColumnWidth();
   const lastSolve = getNewestSolve(useActiveSession().solveBlocks);
   const lastResultMs = lastSolve && getResultMs(lastSolve);
-  const { heading, hint, fill } = getPadAppearance(state, useScramble().text !== null);
+  const { heading, hint, fill } = getPadAppearance(state, palette, useScramble().text !== null);
   const isCovering = isAttemptUnderWay(state);
   const isHolding = state.phase === 'holding';
   const visibleNotice = isCovering || isHolding ? null : notice;
@@ -38,6 +39,7 @@ const TimerPad = ({ timer: { state, sendEvent }, notice, restingFontSize }) => {
   return (
     <>
       <View
+        ref={consumeBrowserTouches}
         style={[
           styles.pad,
           isCovering ? styles.covering : [styles.resting, { width }],
@@ -86,7 +88,13 @@ const TimerPad = ({ timer: { state, sendEvent }, notice, restingFontSize }) => {
 
 const styles = StyleSheet.create({
   pad: { justifyContent: 'center', overflow: 'hidden', userSelect: 'none', touchAction: 'none' },
-  resting: { flex: 1, alignSelf: 'center', borderWidth: 1, borderRadius: RADII.card },
+  resting: {
+    flex: 1,
+    minHeight: 72,
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderRadius: RADII.card,
+  },
   holding: { borderWidth: 3 },
   covering: { position: 'absolute', inset: 0, width: '100%', zIndex: 1 },
   content: { alignItems: 'center', pointerEvents: 'none' },

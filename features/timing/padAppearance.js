@@ -9,11 +9,11 @@ const INSPECTION_STAGES = [
 ];
 
 /** Returns the pad's `hint`, and its `heading` and signal `fill` where the state has them. */
-export const getPadAppearance = (state, hasScramble) => {
+export const getPadAppearance = (state, palette, hasScramble) => {
   switch (state.phase) {
     case 'holding':
       return state.isArmed
-        ? { hint: 'Release to start', fill: SIGNAL_COLORS.ready }
+        ? { hint: 'Release to start', fill: palette.ready }
         : { hint: 'Keep holding…' };
     case 'inspecting': {
       const { heading, fill } = INSPECTION_STAGES.find(

@@ -2,11 +2,7 @@
 export const createResponderProps = (sendEvent) => ({
   onResponderStart: (event) => sendEvent('press', event.nativeEvent.timestamp),
   // Fires once every finger inside the view has lifted.
-  onResponderRelease: (event) => {
-    // A browser would otherwise click whatever has appeared under the finger.
-    event.preventDefault();
-    sendEvent('release', event.nativeEvent.timestamp);
-  },
+  onResponderRelease: (event) => sendEvent('release', event.nativeEvent.timestamp),
   onResponderTerminate: () => sendEvent('cancel'),
   onResponderTerminationRequest: () => false,
 });

@@ -1,10 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSetting } from '../../contexts/LogbookContext';
+import { useHasSaveFailed, useSetting } from '../../contexts/LogbookContext';
+import { useCurrentToast } from '../../contexts/ToastContext';
 import useScrambleLayout from '../scramble/useScrambleLayout';
 
 /** The five rows of controls around the scramble and the pad, without the gaps between them. */
 const CONTROLS_HEIGHT = 232;
+const MESSAGE_HEIGHT = 56;
 const GAP_COUNT = 7;
 const COMPACT_SCREEN_HEIGHT = 640;
 const MIN_PAD_SHARE = 0.34;
@@ -16,7 +18,8 @@ const useTimerMetrics = () => {
   const insets = useSafeAreaInsets();
   const height = useWindowDimensions().height - insets.top - insets.bottom;
   const gap = height < COMPACT_SCREEN_HEIGHT ? 5 : 10;
-  const freeHeight = height - CONTROLS_HEIGHT - GAP_COUNT * gap;
+  const messageCount = [useHasSaveFailed(), useCurrentToast()].filter(Boolean).length;
+  const freeHeight = height - CONTROLS_HEIGHT - GAP_COUNT * gap - messageCount * MESSAGE_HEIGHT;
   const scrambleLayout = useScrambleLayout(freeHeight * (1 - MIN_PAD_SHARE));
   const padHeight = useSetting('scrambleVisible') ? freeHeight - scrambleLayout.height : freeHeight;
 

@@ -6,6 +6,7 @@ import Card from '../../components/Card';
 import { useLogbook, useSnapshot } from '../../contexts/LogbookContext';
 import { countAllSolves } from '../../logbook/snapshot';
 import { CSTIMER_FORMAT, SPREADSHEET_FORMAT, createExportFile } from './exportFiles';
+import { useImportFile } from './import/ImportFileContext';
 import { readImportFile } from './readPickedFile';
 import ShareFileButton from './ShareFileButton';
 import useBlockingOperation from './useBlockingOperation';
@@ -26,13 +27,17 @@ const ExportButton = ({ format, ...buttonProps }) => {
 const OtherTimersCard = () => {
   const navigation = useNavigation();
   const { snapshot } = useLogbook();
+  const { setImportFile } = useImportFile();
   const { pickAndRead } = useBlockingOperation();
 
   const pickExport = () =>
     pickAndRead({
       failureTitle: 'This file cannot be imported',
       readFile: (file) => readImportFile(file, snapshot.getValue()),
-      onSuccess: (importFile) => navigation.navigate('Import', { importFile }),
+      onSuccess: (importFile) => {
+        setImportFile(importFile);
+        navigation.navigate('Import');
+      },
     });
 
   return (

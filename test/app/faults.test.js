@@ -4,7 +4,9 @@ import { STORE_FILE, createStore } from '../../services/store';
 import { createMemoryFileSystem } from '../standIns/memoryFileSystem';
 import { buildSessionSnapshot } from '../snapshots';
 import {
+  changeAppState,
   getText,
+  listSavedSolves,
   launchApp,
   launchWithResults,
   pressById,
@@ -37,6 +39,12 @@ describe('a failed write', () => {
     await timeUnsavedSolve();
     expect(screen.getByText(SAVE_ERROR)).toBeVisible();
     expect(getText('last-result')).toBe('1.00');
+  });
+
+  it('is retried when the app leaves the foreground', async () => {
+    const services = await timeUnsavedSolve();
+    await changeAppState('background');
+    expect(listSavedSolves(services)).toMatchObject([{ timeMs: 1000 }]);
   });
 
   it('is saved by Retry', async () => {

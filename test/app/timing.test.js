@@ -22,10 +22,12 @@ describe('timing', () => {
     await firePadEvent('responderStart');
     await advanceTime(499);
     expect(screen.getByTestId('timer-pad')).not.toHaveStyle({
-      backgroundColor: SIGNAL_COLORS.ready,
+      backgroundColor: SIGNAL_COLORS.readyOnLight,
     });
     await advanceTime(1);
-    expect(screen.getByTestId('timer-pad')).toHaveStyle({ backgroundColor: SIGNAL_COLORS.ready });
+    expect(screen.getByTestId('timer-pad')).toHaveStyle({
+      backgroundColor: SIGNAL_COLORS.readyOnLight,
+    });
   });
 
   it('takes the time from the touch, not from when its handler runs', async () => {

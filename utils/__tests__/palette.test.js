@@ -29,6 +29,7 @@ describe('createPalette', () => {
     ['filled controls', 'inverseInk', TEXT_TONES, 4.5],
     ['outlines', 'background', ['border'], 3],
     ['outlines', 'surface', ['border'], 3],
+    ['the ready signal', 'surface', ['ready'], 2],
   ])('keeps %s readable against %s for any colour', (_, ground, tones, minContrast) => {
     fc.assert(
       fc.property(colorArbitrary, (background) => {
