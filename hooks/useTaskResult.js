@@ -27,7 +27,7 @@ const useTaskResult = (createTask, sliceMs) => {
     };
     runInSlices(
       runUntilCancelled(createTask(), () => isCancelled),
-      { sliceMs },
+      sliceMs,
     ).then(
       (result) => settle({ result }),
       (error) => settle({ error }),

@@ -4,11 +4,9 @@
  */
 
 /** For work that no user action waits for. With the last step, a slice stays under 8 ms. */
-export const BACKGROUND_SLICE_MS = 5;
+const BACKGROUND_SLICE_MS = 5;
 /** For work that the user waits for behind a progress indicator. */
 export const FOREGROUND_SLICE_MS = 30;
-
-export const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Runs `task` synchronously and returns its result. */
 export const runToCompletion = (task) => {
@@ -19,22 +17,24 @@ export const runToCompletion = (task) => {
   return step.value;
 };
 
-/**
- * Runs `task` in slices of about `sliceMs` and resolves with its result. The first slice runs
- * synchronously. `onProgress` receives the last yielded value of each slice.
- */
-export const runInSlices = async (task, { sliceMs = BACKGROUND_SLICE_MS, onProgress } = {}) => {
-  let deadline = performance.now() + sliceMs;
+/** Advances `task` for about `sliceMs`, and returns its last iterator result. */
+export const advanceTask = (task, sliceMs = BACKGROUND_SLICE_MS) => {
+  const deadline = performance.now() + sliceMs;
   let step = task.next();
-  while (!step.done) {
-    if (performance.now() >= deadline) {
-      onProgress?.(step.value);
-      await yieldToEventLoop();
-      deadline = performance.now() + sliceMs;
-    }
+  while (!step.done && performance.now() < deadline) {
     step = task.next();
+  }
+  return step;
+};
+
+/** Runs `task` in slices and resolves with its result. The first slice runs synchronously. */
+export const runInSlices = async (task, sliceMs) => {
+  let step = advanceTask(task, sliceMs);
+  while (!step.done) {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    step = advanceTask(task, sliceMs);
   }
   return step.value;
 };
 
-export const runInForeground = (task) => runInSlices(task, { sliceMs: FOREGROUND_SLICE_MS });
+export const runInForeground = (task) => runInSlices(task, FOREGROUND_SLICE_MS);

@@ -5,7 +5,7 @@ import {
   isRandomStateLength,
   RANDOM_STATE_PUZZLE_IDS,
 } from '../../puzzles/scrambleGenerator';
-import { BACKGROUND_SLICE_MS } from '../../utils/tasks';
+import { advanceTask } from '../../utils/tasks';
 import { createStoredScrambles } from './storedScrambles';
 
 /** Per puzzle: scrambles in memory only, which can be served without a write. */
@@ -24,16 +24,6 @@ const createQueue = (puzzleId) => ({
   task: null,
   allowsRandomMoves: false,
 });
-
-/** Advances `task` for one time slice and returns its last iterator result. */
-const advanceTask = (task) => {
-  const deadline = performance.now() + BACKGROUND_SLICE_MS;
-  let step = task.next();
-  while (!step.done && performance.now() < deadline) {
-    step = task.next();
-  }
-  return step;
-};
 
 /**
  * Keeps random-state scrambles ready, drawing them in background time slices. `store` is the side
