@@ -16,10 +16,7 @@ import { BLOCK_CAPACITY, createSolveBlocks } from './solveBlocks';
 
 /** `message` is the cause, worded for the user. */
 export class InvalidBackupError extends Error {
-  constructor(message) {
-    super(message);
-    this.name = 'InvalidBackupError';
-  }
+  name = 'InvalidBackupError';
 }
 
 const backupSchema = createObjectSchema({

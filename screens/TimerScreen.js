@@ -21,7 +21,7 @@ const TimerScreen = () => {
   const isFocused = useIsFocused();
   const isDialogOpen = useIsDialogOpen();
   const isScrambleVisible = useSetting('scrambleVisible');
-  const { gap, scrambleLayout, restingFontSize } = useTimerMetrics();
+  const { gap, scrambleLayout, idleFontSize } = useTimerMetrics();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isUncovered = isFocused && !isSheetOpen;
 
@@ -54,7 +54,7 @@ const TimerScreen = () => {
           footer={footer}
           isKeyboardEnabled={isUncovered && !isDialogOpen}
           gap={gap}
-          restingFontSize={restingFontSize}
+          idleFontSize={idleFontSize}
         />
       </InertView>
       {isSheetOpen && <SessionsSheet onClosed={() => setIsSheetOpen(false)} />}

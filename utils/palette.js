@@ -49,7 +49,9 @@ export const createPalette = (background) => {
   const ensureContrast = (color, minContrast) => {
     for (let step = 0; step < BLEND_STEP_COUNT; step += 1) {
       const candidate = blendColors(color, ink, step / BLEND_STEP_COUNT);
-      if ([background, surface].every((ground) => getContrast(candidate, ground) >= minContrast)) {
+      if (
+        [background, surface].every((backdrop) => getContrast(candidate, backdrop) >= minContrast)
+      ) {
         return candidate;
       }
     }

@@ -1,6 +1,6 @@
 import { formatCount } from './countText';
 
-export const NO_VALUE_TEXT = '—';
+const NO_VALUE_TEXT = '—';
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 

@@ -11,8 +11,17 @@ import { COLUMN_MAX_WIDTH, SCRIM_COLOR, SPACING } from '../../utils/tokens';
 import { PressableContext } from '../Touchable';
 import ModalHeader from './ModalHeader';
 
+/** Gesture Handler passes props straight to its native button, which knows no `aria-` names. */
+const AndroidPressable = ({ 'aria-label': label, 'aria-selected': selected, ...props }) => (
+  <GesturePressable
+    accessibilityLabel={label}
+    accessibilityState={{ selected, disabled: props.disabled }}
+    {...props}
+  />
+);
+
 // On Android, Modalize's gesture handlers can cancel core presses inside its scrolling content.
-const ContentPressable = Platform.OS === 'android' ? GesturePressable : Pressable;
+const ContentPressable = Platform.OS === 'android' ? AndroidPressable : Pressable;
 
 /** A bottom sheet that opens on mount. `ref.close()` slides it out and then calls `onClosed`. */
 const Sheet = ({ ref, title, footer, onClosed, children }) => {

@@ -17,6 +17,8 @@ export const TREND_LINES = [
 
 /** Keeps the extreme points off the edges, and gives equal times a range. */
 const Y_PADDING_MS = 50;
+/** Up to this many singles are drawn as larger dots. */
+const SPARSE_POINT_COUNT = 60;
 
 const pointBisector = bisector((point) => point.number);
 
@@ -76,13 +78,15 @@ const TrendChart = ({ points, typicalRange, selectedPoint, onSelect }) => {
         stroke={palette.mutedInk}
         strokeDasharray="3 3"
       />
-      {TREND_LINES.map(({ key, tone, strokeWidth }, index) => (
+      {TREND_LINES.map(({ key, tone, strokeWidth, curve }, index) => (
         <Path
           key={key}
           d={paths[index]}
           fill="none"
           stroke={palette[tone]}
-          strokeWidth={strokeWidth}
+          strokeWidth={
+            !curve && points.length <= SPARSE_POINT_COUNT ? 2 * strokeWidth : strokeWidth
+          }
           strokeLinecap="round"
           strokeLinejoin="round"
         />

@@ -4,7 +4,7 @@ import RunningTime from './RunningTime';
 import TimerDigits from './TimerDigits';
 
 /** The countdown, the running time or the last result, whichever `state` calls for. */
-const PadDigits = ({ state, lastResultMs, color, restingFontSize }) => {
+const PadDigits = ({ state, lastResultMs, color, idleFontSize }) => {
   const isRunningTimeHidden = useSetting('runningTimeHidden');
 
   if (state.phase === 'inspecting') {
@@ -22,7 +22,7 @@ const PadDigits = ({ state, lastResultMs, color, restingFontSize }) => {
     <TimerDigits
       text={formatResult(lastResultMs ?? 0)}
       color={color}
-      maxFontSize={restingFontSize}
+      maxFontSize={idleFontSize}
       testID="last-result"
     />
   );

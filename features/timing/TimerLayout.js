@@ -5,7 +5,7 @@ import InertView from '../../components/InertView';
 import { pageStyles } from '../../components/Page';
 import { SPACING } from '../../utils/tokens';
 import { createResponderProps } from './responderProps';
-import { isAttemptUnderWay } from './timerMachine';
+import { isAttemptActive } from './timerMachine';
 import TimerPad from './TimerPad';
 import useResultNotice from './useResultNotice';
 import useTimer from './useTimer';
@@ -15,15 +15,19 @@ import useTimerKeyboard from './useTimerKeyboard';
  * The timer pad between `header` and `footer`. They arrive as elements, so a change of the timer's
  * state does not render them again.
  */
-const TimerLayout = ({ header, footer, isKeyboardEnabled, gap, restingFontSize }) => {
+const TimerLayout = ({ header, footer, isKeyboardEnabled, gap, idleFontSize }) => {
   const insets = useSafeAreaInsets();
   const { notice, onResult, onDiscard } = useResultNotice();
   const timer = useTimer({ onResult, onDiscard });
   const { state, getState, sendEvent } = timer;
   useTimerKeyboard(timer, isKeyboardEnabled);
 
-  const isCovered = isAttemptUnderWay(state);
-  const controlsStyle = [pageStyles.column, { gap }, state.phase !== 'idle' && styles.untouchable];
+  const isCovered = isAttemptActive(state);
+  const controlsStyle = [
+    pageStyles.column,
+    { gap },
+    state.phase !== 'idle' && styles.nonInteractive,
+  ];
 
   return (
     // From the stop until every finger has lifted, touches anywhere on screen belong to the timer.
@@ -38,7 +42,7 @@ const TimerLayout = ({ header, footer, isKeyboardEnabled, gap, restingFontSize }
       >
         {header}
       </InertView>
-      <TimerPad timer={timer} notice={notice} restingFontSize={restingFontSize} />
+      <TimerPad timer={timer} notice={notice} idleFontSize={idleFontSize} />
       <InertView
         isInert={isCovered}
         style={[controlsStyle, { marginBottom: insets.bottom, paddingTop: gap }]}
@@ -64,7 +68,7 @@ const TimerLayout = ({ header, footer, isKeyboardEnabled, gap, restingFontSize }
 const styles = StyleSheet.create({
   screen: { flex: 1, userSelect: 'none' },
   header: { flexShrink: 1 },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   cancel: { position: 'absolute', zIndex: 2 },
 });
 

@@ -10,7 +10,7 @@
  */
 import { MIN_SOLVE_MS } from '../../logbook/solve';
 
-export const ARMING_DELAY_MS = 500;
+const ARMING_DELAY_MS = 500;
 const INSPECTION_GRACE_MS = 2000;
 /** The wall clock has a resolution of 1 ms, so a smaller difference is not device sleep. */
 const CLOCK_TOLERANCE_MS = 2;
@@ -18,7 +18,7 @@ const CLOCK_TOLERANCE_MS = 2;
 export const IDLE_STATE = { phase: 'idle' };
 const STOPPED_STATE = { phase: 'stopped' };
 
-export const getElapsedMs = (state, atMs) => Math.round(atMs - state.startedAtMs);
+const getElapsedMs = (state, atMs) => Math.round(atMs - state.startedAtMs);
 
 const getRemainingSec = (limitMs, elapsedMs) => Math.ceil((limitMs - elapsedMs) / 1000);
 
@@ -126,4 +126,4 @@ export const transitionTimer = (state, event) => {
   return HANDLERS_BY_PHASE[state.phase][event.type]?.(state, event) ?? { state };
 };
 
-export const isAttemptUnderWay = ({ phase }) => phase === 'inspecting' || phase === 'running';
+export const isAttemptActive = ({ phase }) => phase === 'inspecting' || phase === 'running';

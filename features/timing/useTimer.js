@@ -3,7 +3,7 @@ import { AppState, BackHandler } from 'react-native';
 import { useLogbook } from '../../contexts/LogbookContext';
 import { createObservable } from '../../utils/observable';
 import { useScrambleController } from '../scramble/ScrambleContext';
-import { IDLE_STATE, isAttemptUnderWay, transitionTimer } from './timerMachine';
+import { IDLE_STATE, isAttemptActive, transitionTimer } from './timerMachine';
 
 const TICK_INTERVAL_MS = 50;
 
@@ -53,9 +53,9 @@ const useTimer = ({ onResult, onDiscard }) => {
   }, [sendEvent]);
 
   // Back leaves inspection. During a solve it is consumed, because it would close the app.
-  const isUnderWay = isAttemptUnderWay(state);
+  const isActive = isAttemptActive(state);
   useEffect(() => {
-    if (!isUnderWay) {
+    if (!isActive) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -63,7 +63,7 @@ const useTimer = ({ onResult, onDiscard }) => {
       return true;
     });
     return () => subscription.remove();
-  }, [isUnderWay, sendEvent]);
+  }, [isActive, sendEvent]);
 
   return { state, getState: machine.getValue, sendEvent };
 };

@@ -23,7 +23,7 @@ const useTimerMetrics = () => {
   const scrambleLayout = useScrambleLayout(freeHeight * (1 - MIN_PAD_SHARE));
   const padHeight = useSetting('scrambleVisible') ? freeHeight - scrambleLayout.height : freeHeight;
 
-  return { gap, scrambleLayout, restingFontSize: Math.max(28, (padHeight - PAD_INSET) * 0.7) };
+  return { gap, scrambleLayout, idleFontSize: Math.max(28, (padHeight - PAD_INSET) * 0.7) };
 };
 
 export default useTimerMetrics;

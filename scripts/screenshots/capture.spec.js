@@ -1,6 +1,6 @@
 /** Saves a picture of every screen and state in `screenshots/`. Usage: npm run screenshots */
 import { test } from '../../test/browser/fixtures';
-import { tourScreens } from '../../test/browser/screenTour';
+import { visitScreens } from '../../test/browser/visitScreens';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_MS = 400;
@@ -31,7 +31,7 @@ for (const viewport of VIEWPORTS) {
     for (const [theme, backgroundColor] of Object.entries(THEMES)) {
       test(theme, async ({ app, page }) => {
         const directory = `${OUTPUT_DIRECTORY}/${viewport.width}-${theme}`;
-        await tourScreens(app, backgroundColor, async (name) => {
+        await visitScreens(app, backgroundColor, async (name) => {
           await page.waitForTimeout(SETTLE_MS);
           await page.screenshot({ path: `${directory}/${name}.png` });
           for (

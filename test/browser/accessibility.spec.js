@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { TOUCH_TARGET } from '../../utils/tokens';
 import { expect, test } from './fixtures';
-import { tourScreens } from './screenTour';
+import { visitScreens } from './visitScreens';
 
 const listUndersizedControls = (minSize) =>
   [...document.querySelectorAll('button, input, textarea, [role=switch], [role=checkbox]')]
@@ -24,7 +24,7 @@ for (const backgroundColor of ['#F8F8F8', '#121212']) {
     page,
   }) => {
     const problems = [];
-    await tourScreens(app, backgroundColor, async (screenName) => {
+    await visitScreens(app, backgroundColor, async (screenName) => {
       const found = [
         ...(await listSeriousViolations(page)),
         ...(await page.evaluate(listUndersizedControls, TOUCH_TARGET)),

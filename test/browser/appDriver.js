@@ -18,6 +18,13 @@ const readStoreFile = async (fileName) => {
   }
 };
 
+const overwriteFile = async ([fileName, text]) => {
+  const handle = await (await navigator.storage.getDirectory()).getFileHandle(fileName);
+  const writable = await handle.createWritable();
+  await writable.write(text);
+  await writable.close();
+};
+
 export const createAppDriver = async (page) => {
   const cdp = await page.context().newCDPSession(page);
   const getById = (testId) => page.getByTestId(testId);
@@ -94,6 +101,17 @@ export const createAppDriver = async (page) => {
   const expectStoredSolves = (expectedSolves) =>
     expect.poll(readStoredSolves).toMatchObject(expectedSolves);
 
+  const relaunchWithStoreText = async (text) => {
+    await page.evaluate(overwriteFile, [STORE_FILE, text]);
+    await page.reload();
+  };
+
+  const setDiskFull = (isFull) =>
+    cdp.send('Storage.overrideQuotaForOrigin', {
+      origin: new URL(page.url()).origin,
+      quotaSize: isFull ? 1 : undefined,
+    });
+
   const fillField = async (testId, text) => {
     await getById(testId).fill(text);
     await getById(testId).press('Enter');
@@ -116,6 +134,8 @@ export const createAppDriver = async (page) => {
     loadSnapshot,
     readStoredSolves,
     expectStoredSolves,
+    relaunchWithStoreText,
+    setDiskFull,
     fillField,
   };
 };

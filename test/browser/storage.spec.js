@@ -1,14 +1,6 @@
-import { STORE_FILE } from '../../services/store';
 import { createAppDriver } from './appDriver';
 import { buildSessionSnapshot, buildSnapshot } from '../snapshots';
 import { expect, test } from './fixtures';
-
-const overwriteFile = async ([fileName, text]) => {
-  const handle = await (await navigator.storage.getDirectory()).getFileHandle(fileName);
-  const writable = await handle.createWritable();
-  await writable.write(text);
-  await writable.close();
-};
 
 test('a second tab cannot open the data until the first closes', async ({ app, page, context }) => {
   await app.timeSolve();
@@ -21,22 +13,21 @@ test('a second tab cannot open the data until the first closes', async ({ app, p
   await expect(secondTab.getById('stat-count')).toHaveText('1');
 });
 
-test('a damaged store file is recovered from the previous document', async ({ app, page }) => {
+test('a damaged store file is recovered from the previous document', async ({ app }) => {
   await app.timeSolve();
   await app.expectStoredSolves([{}]);
   await app.tapById('toggle-dnf');
   await app.expectStoredSolves([{ dnf: true }]);
-  await page.evaluate(overwriteFile, [STORE_FILE, '{"damaged']);
-  await app.openApp();
+  await app.relaunchWithStoreText('{"damaged');
   await expect(app.getById('dialog')).toContainText('last good copy, with 1 solve');
   expect(await app.downloadText('share-damaged')).toBe('{"damaged');
 });
 
-test('a solve that a full disk refused is saved by Retry', async ({ app, page, baseURL }) => {
-  await app.cdp.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+test('a solve that a full disk refused is saved by Retry', async ({ app, page }) => {
+  await app.setDiskFull(true);
   await app.timeSolve();
   await expect(page.getByText('Could not save solve — try again')).toBeVisible();
-  await app.cdp.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  await app.setDiskFull(false);
   await app.tapById('retry-save');
   await app.expectStoredSolves([{ timeMs: 400 }]);
 });

@@ -9,8 +9,8 @@ const THRESHOLD_CONTRAST = 4.48;
 
 const colorArbitrary = fc.hexaString({ minLength: 6, maxLength: 6 }).map((digits) => `#${digits}`);
 
-const getLowestContrast = (palette, tones, ground) =>
-  Math.min(...tones.map((tone) => getContrast(palette[tone], palette[ground])));
+const getLowestContrast = (palette, tones, backdrop) =>
+  Math.min(...tones.map((tone) => getContrast(palette[tone], palette[backdrop])));
 
 describe('createPalette', () => {
   it.each([
@@ -30,12 +30,12 @@ describe('createPalette', () => {
     ['outlines', 'background', ['border'], 3],
     ['outlines', 'surface', ['border'], 3],
     ['the ready signal', 'surface', ['ready'], 2],
-  ])('keeps %s readable against %s for any colour', (_, ground, tones, minContrast) => {
+  ])('keeps %s readable against %s for any colour', (_, backdrop, tones, minContrast) => {
     fc.assert(
       fc.property(colorArbitrary, (background) => {
-        expect(getLowestContrast(createPalette(background), tones, ground)).toBeGreaterThanOrEqual(
-          minContrast,
-        );
+        expect(
+          getLowestContrast(createPalette(background), tones, backdrop),
+        ).toBeGreaterThanOrEqual(minContrast);
       }),
       { numRuns: 1000 },
     );

@@ -35,6 +35,34 @@ const createIdSequence = (transferId) => {
   };
 };
 
+/** Readers return single-spaced scrambles. Counting spaces is several times faster than splitting. */
+const countMoves = (scramble) => {
+  let count = scramble === '' ? 0 : 1;
+  for (let index = scramble.indexOf(' '); index >= 0; index = scramble.indexOf(' ', index + 1)) {
+    count += 1;
+  }
+  return count;
+};
+
+const buildStoredSolve = (
+  { timeMs, penalty, dnf, scramble, createdAt, note },
+  id,
+  sessionId,
+  seriesIndex,
+) =>
+  buildSolve({
+    id,
+    sessionId,
+    seriesIndex,
+    timeMs,
+    penalty,
+    dnf,
+    scramble,
+    scrambleLength: countMoves(scramble),
+    createdAt,
+    note,
+  });
+
 const getFirstSeriesIndex = (destination) => {
   switch (destination.kind) {
     case 'continued':
@@ -62,21 +90,8 @@ export function* buildAdditions(plan, transfer) {
     const solves = [];
     for (const [rowIndex, row] of rows.entries()) {
       const seriesIndex = firstSeriesIndex + rowIndex;
-      for (const { timeMs, penalty, dnf, scramble, createdAt, note } of row.solves) {
-        const id = createRecordId();
-        solves.push(
-          buildSolve({
-            id,
-            sessionId,
-            seriesIndex,
-            timeMs,
-            penalty,
-            dnf,
-            scramble,
-            createdAt,
-            note,
-          }),
-        );
+      for (const solve of row.solves) {
+        solves.push(buildStoredSolve(solve, createRecordId(), sessionId, seriesIndex));
         if (solves.length % BLOCK_CAPACITY === 0) {
           yield;
         }

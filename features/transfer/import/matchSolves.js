@@ -48,6 +48,36 @@ const findPreviousTarget = (snapshot, storedSolves) => {
     : null;
 };
 
+function* matchSession(snapshot, fileSession, indexByPuzzle) {
+  // In an earlier import, the user may have replaced the suggested puzzle.
+  const indexes = (fileSession.isPuzzleSuggested ? PUZZLE_IDS : [fileSession.puzzleId])
+    .map((puzzleId) => indexByPuzzle.get(puzzleId))
+    .filter((index) => index?.size > 0);
+  const newSolves = [];
+  const storedSolves = [];
+  for (const chunk of splitIntoChunks(fileSession.solves, BLOCK_CAPACITY)) {
+    for (const solve of chunk) {
+      const storedSolve = takeStoredSolve(indexes, solve);
+      if (storedSolve) {
+        storedSolves.push(storedSolve);
+      } else {
+        newSolves.push(solve);
+      }
+    }
+    yield;
+  }
+  return {
+    ...fileSession,
+    solves: newSolves,
+    duplicateCount: storedSolves.length,
+    previousTarget: findPreviousTarget(snapshot, storedSolves),
+  };
+}
+
+/** Where two sessions hold the same solve, the one that is imported by default matches first. */
+const getMatchRank = ({ kind, isPuzzleSuggested }) =>
+  kind === 'ordinary' ? Number(isPuzzleSuggested) : 2;
+
 /**
  * A task that turns a reader's sessions into import sources. A source's `solves` are only those
  * that `snapshot` lacks; it also has `duplicateCount`, and `previousTarget` if it has duplicates.
@@ -57,32 +87,12 @@ export function* matchSolves(snapshot, fileSessions) {
   for (const puzzleId of PUZZLE_IDS) {
     indexByPuzzle.set(puzzleId, yield* indexStoredSolves(snapshot, puzzleId));
   }
-
-  const sources = [];
-  for (const fileSession of fileSessions) {
-    // In an earlier import, the user may have replaced the suggested puzzle.
-    const indexes = (fileSession.isPuzzleSuggested ? PUZZLE_IDS : [fileSession.puzzleId])
-      .map((puzzleId) => indexByPuzzle.get(puzzleId))
-      .filter((index) => index?.size > 0);
-    const newSolves = [];
-    const storedSolves = [];
-    for (const chunk of splitIntoChunks(fileSession.solves, BLOCK_CAPACITY)) {
-      for (const solve of chunk) {
-        const storedSolve = takeStoredSolve(indexes, solve);
-        if (storedSolve) {
-          storedSolves.push(storedSolve);
-        } else {
-          newSolves.push(solve);
-        }
-      }
-      yield;
-    }
-    sources.push({
-      ...fileSession,
-      solves: newSolves,
-      duplicateCount: storedSolves.length,
-      previousTarget: findPreviousTarget(snapshot, storedSolves),
-    });
+  const rankedSessions = [...fileSessions].sort(
+    (first, second) => getMatchRank(first) - getMatchRank(second),
+  );
+  const sourceBySession = new Map();
+  for (const fileSession of rankedSessions) {
+    sourceBySession.set(fileSession, yield* matchSession(snapshot, fileSession, indexByPuzzle));
   }
-  return sources;
+  return fileSessions.map((fileSession) => sourceBySession.get(fileSession));
 }

@@ -103,6 +103,16 @@ describe('repeated solves', () => {
     expect(listTimesBySession(second)).toEqual([[], [1000, 1500], [2000, 2500]]);
   });
 
+  it('adds nothing again when a left-out event holds a copy of an imported solve', () => {
+    const text = buildCsTimerText([
+      { results: [IDENTICAL, 6000] },
+      { results: [IDENTICAL] },
+    ]).replace('333', '333oh');
+    const imported = importText(FRESH_SNAPSHOT, text);
+    expect(listTimesBySession(imported)).toEqual([[], [5000]]);
+    expect(planText(imported, text).solveCount).toBe(0);
+  });
+
   it('recognises a solve whose penalty was changed here', () => {
     const imported = importSessions(FRESH_SNAPSHOT, [{ results: [1000] }]);
     const edited = patchSolve(imported, listAllSolves(imported)[0], { dnf: true });
