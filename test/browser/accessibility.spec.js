@@ -5,7 +5,7 @@ import { visitScreens } from './visitScreens';
 
 const listUndersizedControls = (minSize) =>
   [...document.querySelectorAll('button, input, textarea, [role=switch], [role=checkbox]')]
-    .filter((control) => control.checkVisibility())
+    .filter((control) => control.checkVisibility() && !control.closest('[inert]'))
     .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
     .map((control) => `undersized control ${control.ariaLabel ?? control.textContent}`);
 
