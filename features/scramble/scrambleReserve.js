@@ -10,8 +10,8 @@ import { createStoredScrambles } from './storedScrambles';
 
 /** Per puzzle: scrambles in memory only, which can be served without a write. */
 const READY_CAPACITY = 4;
-/** Per puzzle: scrambles in the side file. They last six launches with no time to refill. */
-const STORED_CAPACITY = 12;
+/** Per puzzle: scrambles in the side file. They last 15 launches with no time to refill. */
+const STORED_CAPACITY = 30;
 /** Scrambles enter and leave the side file this many at a time. */
 const BATCH_SIZE = 2;
 /** Lets the frame that shows a solve's result be painted before the solver runs. */

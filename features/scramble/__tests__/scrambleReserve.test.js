@@ -110,11 +110,11 @@ describe('on a later launch', () => {
   });
 
   it.each(RANDOM_STATE_PUZZLE_IDS)(
-    'serves new %s scrambles at once on six quick relaunches',
+    'serves new %s scrambles at once on 15 quick relaunches',
     async (puzzleId) => {
       const store = createSideFile(fullFile);
       const served = [];
-      for (let launchCount = 0; launchCount < 6; launchCount += 1) {
+      for (let launchCount = 0; launchCount < 15; launchCount += 1) {
         const reserve = await launchReserve(store);
         served.push(takeDefault(reserve, puzzleId), ...drainReserve(reserve, puzzleId));
       }
