@@ -6,6 +6,7 @@ import ThemeProvider from './components/ThemeProvider';
 import { usePalette } from './contexts/PaletteContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { ToastProvider } from './contexts/ToastContext';
+import BackgroundWork from './features/startup/BackgroundWork';
 import DamagedStoreNotice from './features/startup/DamagedStoreNotice';
 import ErrorBoundary from './features/startup/ErrorBoundary';
 import StartupGate from './features/startup/StartupGate';
@@ -45,7 +46,7 @@ const AppNavigation = () => {
   );
 };
 
-const renderApp = (damagedFileName) => (
+const renderApp = ({ damagedFileName, reserve, hasPainted }) => (
   <ThemeProvider>
     <ErrorBoundary>
       <ToastProvider>
@@ -56,6 +57,7 @@ const renderApp = (damagedFileName) => (
           {damagedFileName && <DamagedStoreNotice fileName={damagedFileName} />}
         </DialogProvider>
       </ToastProvider>
+      {hasPainted && <BackgroundWork reserve={reserve} />}
     </ErrorBoundary>
   </ThemeProvider>
 );

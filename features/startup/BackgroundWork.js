@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useLogbook, useSetting } from '../../contexts/LogbookContext';
+import { useLogbook, useSetting, useSnapshot } from '../../contexts/LogbookContext';
 import useTaskResult from '../../hooks/useTaskResult';
 import { listPuzzleSessions } from '../../logbook/snapshot';
 import { METRICS } from '../../logbook/statistics/metrics';
@@ -15,12 +15,17 @@ function* warmCaches(snapshot, puzzleId) {
   }
 }
 
+const CacheWarmer = () => {
+  const { snapshot } = useLogbook();
+  const puzzleId = useSetting('activePuzzle');
+  useTaskResult(useCallback(() => warmCaches(snapshot.getValue(), puzzleId), [snapshot, puzzleId]));
+  return null;
+};
+
 /** The work that starts after the first paint: drawing scrambles, warming caches, retrying writes. */
 const BackgroundWork = ({ reserve }) => {
-  const { snapshot, savePendingChanges } = useLogbook();
-  const puzzleId = useSetting('activePuzzle');
-
-  useTaskResult(useCallback(() => warmCaches(snapshot.getValue(), puzzleId), [snapshot, puzzleId]));
+  const { savePendingChanges } = useLogbook();
+  const transferId = useSnapshot(({ lastTransfer }) => lastTransfer?.id);
 
   useEffect(() => {
     reserve.startRefilling();
@@ -33,7 +38,8 @@ const BackgroundWork = ({ reserve }) => {
     return () => subscription.remove();
   }, [savePendingChanges]);
 
-  return null;
+  // An import or a restore brings new blocks, so its id restarts the warm-up.
+  return <CacheWarmer key={transferId} />;
 };
 
 export default BackgroundWork;

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { LogbookContext } from '../../contexts/LogbookContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { ScrambleContext } from '../scramble/ScrambleContext';
-import BackgroundWork from './BackgroundWork';
 import { loadAppState } from './loadAppState';
 import StoreErrorView from './StoreErrorView';
 import useAppFonts from './useAppFonts';
@@ -42,9 +41,8 @@ const StartupGate = ({ renderApp }) => {
   return (
     <LogbookContext value={outcome.logbook}>
       <ScrambleContext value={outcome.scrambles}>
-        {renderApp(outcome.damagedFileName)}
+        {renderApp({ ...outcome, hasPainted })}
       </ScrambleContext>
-      {hasPainted && <BackgroundWork reserve={outcome.reserve} />}
     </LogbookContext>
   );
 };

@@ -7,17 +7,15 @@ export const DNF_CENTISECONDS = (MAX_SOLVE_MS + PENALTY_MS) / 10 + 1;
 export const getCentiseconds = (solve) =>
   solve.dnf ? DNF_CENTISECONDS : Math.floor(getPenalizedMs(solve) / 10);
 
-const findLowerBound = (sorted, value) => findPartitionIndex(sorted, (item) => item < value);
-
 /**
  * Replaces `outgoing` with `incoming` in `sorted`, and returns the change in the sum of the indexes
  * `firstKept` to `lastKept`. The values between the two shift by one index, so their differences
  * telescope to the two ends of the part that overlaps the kept range.
  */
 const replaceSorted = (sorted, outgoing, incoming, firstKept, lastKept) => {
-  const from = findLowerBound(sorted, outgoing);
+  const from = sorted.indexOf(outgoing);
   const isIncrease = incoming > outgoing;
-  const to = findLowerBound(sorted, incoming) - (isIncrease ? 1 : 0);
+  const to = findPartitionIndex(sorted, (value) => value < incoming) - (isIncrease ? 1 : 0);
   const overlapStart = Math.max(isIncrease ? from : to, firstKept);
   const overlapEnd = Math.min(isIncrease ? to : from, lastKept);
   const removed = sorted[isIncrease ? overlapStart : overlapEnd];
