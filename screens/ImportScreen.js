@@ -16,7 +16,7 @@ const ImportScreen = ({ navigation }) => {
       title="Import"
       subtitle={`From ${importFile.timerName}`}
       isScrollable={false}
-      footer={<ConfirmImportButton plan={plan} onImported={() => navigation.goBack()} />}
+      footer={<ConfirmImportButton plan={plan} onDone={() => navigation.goBack()} />}
     >
       <FlatList
         data={rows}

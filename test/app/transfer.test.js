@@ -109,6 +109,15 @@ describe('the import summary', () => {
     expect(screen.getByText('No session is free, so it joins “Session 7”.')).toBeVisible();
   });
 
+  it('leads back without a write when the file has nothing new', async () => {
+    const { store } = await pickFile('import', EXPORT_TEXT);
+    await pressById('import-confirm', 'import');
+    const imported = store.getSnapshot();
+    await pressByText('Nothing to import — go back');
+    expect(screen.getByTestId('undo-transfer')).toBeVisible();
+    expect(store.getSnapshot()).toBe(imported);
+  });
+
   it('is followed by links to where the solves went', async () => {
     await pickFile('import', EXPORT_TEXT);
     await pressById('import-confirm');

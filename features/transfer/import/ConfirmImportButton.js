@@ -6,7 +6,7 @@ import { formatCount } from '../../../utils/countText';
 import { importSolves } from '../transferOperations';
 import useBlockingOperation from '../useBlockingOperation';
 
-const ConfirmImportButton = ({ plan, onImported }) => {
+const ConfirmImportButton = ({ plan, onDone }) => {
   const logbook = useLogbook();
   const services = useServices();
   const { showToast } = useToastActions();
@@ -21,16 +21,15 @@ const ConfirmImportButton = ({ plan, onImported }) => {
       operation: () => importSolves(logbook, services, plan),
       onSuccess: () => {
         showToast({ message: `Imported ${solveCountText}` });
-        onImported();
+        onDone();
       },
     });
 
   return (
     <Button
-      label={isEmpty ? 'Nothing to import' : `Import ${solveCountText}`}
-      isPrimary
-      disabled={isEmpty}
-      onPress={confirmImport}
+      label={isEmpty ? 'Nothing to import — go back' : `Import ${solveCountText}`}
+      isPrimary={!isEmpty}
+      onPress={isEmpty ? onDone : confirmImport}
       testID="import-confirm"
     />
   );
