@@ -48,14 +48,14 @@ const buildRecords = async (directory) => {
   const asOf = await readExportDay(directory);
   const lowestByKey = await findLowestResults(directory);
   const topRanks = await readTopRanks(directory);
-  const competitions = await readRowsById(directory, 'competitions');
-  const countries = await readRowsById(directory, 'countries');
+  const getCompetition = await readRowsById(directory, 'competitions');
+  const getCountry = await readRowsById(directory, 'countries');
 
   const describeResult = (getCell) => {
-    const getCompetitionCell = competitions.get(getCell('competition_id'));
+    const getCompetitionCell = getCompetition(getCell('competition_id'));
     return {
       holder: getCell('person_name'),
-      country: countries.get(getCell('person_country_id'))('name'),
+      country: getCountry(getCell('person_country_id'))('name'),
       competition: getCompetitionCell('name'),
       date: ['end_year', 'end_month', 'end_day']
         .map((column) => getCompetitionCell(column).padStart(2, '0'))

@@ -16,7 +16,7 @@ async function* readRows(directory, tableName) {
     const cells = line.split('\t');
     if (header === null) {
       header = cells.map((cell) => cell.trim());
-    } else if (line !== '') {
+    } else if (line.trim() !== '') {
       yield (column) => {
         const cell = cells[header.indexOf(column)];
         if (cell === undefined) {
@@ -28,12 +28,18 @@ async function* readRows(directory, tableName) {
   }
 }
 
+/** Returns a function from an id to its row. */
 const readRowsById = async (directory, tableName) => {
   const rows = new Map();
   for await (const getCell of readRows(directory, tableName)) {
     rows.set(getCell('id'), getCell);
   }
-  return rows;
+  return (id) => {
+    if (!rows.has(id)) {
+      throw new Error(`Table ${tableName} has no row with id "${id}"`);
+    }
+    return rows.get(id);
+  };
 };
 
 const readExportDay = async (directory) => {

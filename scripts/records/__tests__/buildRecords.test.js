@@ -72,6 +72,12 @@ describe('buildRecords', () => {
     });
   });
 
+  it('names an id that its table lacks', async () => {
+    await expect(buildFromTables({ ...TABLES, countries: [['id', 'name']] })).rejects.toThrow(
+      'Table countries has no row with id "USA"',
+    );
+  });
+
   it('rejects another major version', async () => {
     await expect(buildFromTables(TABLES, '3.0.0')).rejects.toThrow('received 3.0.0');
   });
