@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { PUZZLES } from '../puzzles/puzzleTable';
+import { runInSteps } from '../utils/tasks';
 import { recordBackup } from './backupStatus';
 import {
   SCHEMA_VERSION,
@@ -70,7 +71,7 @@ const readSessions = (items) => {
 function* readSolvesBySession(items, sessions) {
   const solvesBySession = new Map(sessions.map(({ id }) => [id, []]));
   const solveIds = new Set();
-  for (let index = 0; index < items.length; index += 1) {
+  yield* runInSteps(items.length, BLOCK_CAPACITY, (index) => {
     const solve = buildSolve(validate(solveSchema, items[index], `solve ${index + 1}`));
     if (!solvesBySession.has(solve.sessionId)) {
       throw new InvalidBackupError(`Solve ${index + 1} belongs to no session in the file.`);
@@ -80,10 +81,7 @@ function* readSolvesBySession(items, sessions) {
     }
     solveIds.add(solve.id);
     solvesBySession.get(solve.sessionId).push(solve);
-    if (index % BLOCK_CAPACITY === 0) {
-      yield;
-    }
-  }
+  });
   return solvesBySession;
 }
 

@@ -1,9 +1,9 @@
+import { memoizeTask } from '../utils/tasks';
 import { formatMoves, invertMoves } from './notation';
 import { substituteOppositeFaces } from './oppositeFaces';
 import { getPuzzle } from './puzzleTable';
 import { buildPocketCubeSolver } from './solvers/pocketCubeSolver';
 import { buildSkewbSolver } from './solvers/skewbSolver';
-import { memoizeTask } from './solvers/taskHelpers';
 import { buildTwoPhaseSolver } from './solvers/twoPhaseSolver';
 
 /**

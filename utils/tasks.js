@@ -38,3 +38,44 @@ export const runInSlices = async (task, sliceMs) => {
 };
 
 export const runInForeground = (task) => runInSlices(task, FOREGROUND_SLICE_MS);
+
+const runRange = (start, end, processIndex) => {
+  for (let index = start; index < end; index += 1) {
+    processIndex(index);
+  }
+};
+
+/** Calls `processIndex` with 0 to `count` - 1, yielding after every `stepSize` calls. */
+export function* runInSteps(count, stepSize, processIndex) {
+  for (let start = 0; start < count; start += stepSize) {
+    runRange(start, Math.min(start + stepSize, count), processIndex);
+    yield;
+  }
+}
+
+/**
+ * Returns a task factory whose tasks all advance a single run of `createTask` and return its
+ * result. They may be interleaved or abandoned without repeating or losing work.
+ */
+export const memoizeTask = (createTask) => {
+  let task = null;
+  let step = { done: false };
+  return function* joinTask() {
+    task ??= createTask();
+    while (!step.done) {
+      step = task.next();
+      yield;
+    }
+    return step.value;
+  };
+};
+
+/** A task that returns `transform(item, index)` for each of the iterable `items`, one per step. */
+export function* mapInSteps(items, transform = (item) => item) {
+  const results = [];
+  for (const item of items) {
+    results.push(transform(item, results.length));
+    yield;
+  }
+  return results;
+}

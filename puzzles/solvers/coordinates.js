@@ -4,7 +4,7 @@
  * `moveTable[value * moveSet.length + moveIndex]` the value after a move.
  */
 import { createSolvedState, locateSticker } from './pieces';
-import { runInSteps } from './taskHelpers';
+import { runInSteps } from '../../utils/tasks';
 
 const VALUES_PER_STEP = 64;
 

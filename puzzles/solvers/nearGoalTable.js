@@ -1,4 +1,4 @@
-import { runInSteps } from './taskHelpers';
+import { runInSteps } from '../../utils/tasks';
 
 const NODES_PER_STEP = 32;
 /** A single Set of 100,000 keys blocks for several milliseconds each time it grows. */

@@ -1,4 +1,4 @@
-import { runInSteps } from './taskHelpers';
+import { runInSteps } from '../../utils/tasks';
 
 const ROWS_PER_STEP = 256;
 const HALF_MASK_BITS = 12;

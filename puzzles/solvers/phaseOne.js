@@ -10,7 +10,7 @@ import {
   exchangesAxes,
   SYMMETRY_COUNT,
 } from './symmetries';
-import { runInSteps } from './taskHelpers';
+import { runInSteps } from '../../utils/tasks';
 
 const NEAR_GOAL_RADIUS = 7;
 const VALUES_PER_STEP = 32;

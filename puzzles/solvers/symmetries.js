@@ -3,7 +3,7 @@
  * far from the goal of either phase, so a pruning table needs only one of them.
  */
 import { derivePermutation } from '../geometry';
-import { runInSteps } from './taskHelpers';
+import { runInSteps } from '../../utils/tasks';
 
 export const SYMMETRY_COUNT = 16;
 const VALUES_PER_STEP = 128;

@@ -5,19 +5,10 @@ import { recordBackup } from '../../../logbook/backupStatus';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES, encodeBackup } from '../../../logbook/backupWriter';
 import { sumBy } from '../../../utils/arrays';
 import { formatFileDate, getCurrentIsoDate } from '../../../utils/dateText';
-import { runInForeground } from '../../../utils/tasks';
+import { mapInSteps, runInForeground } from '../../../utils/tasks';
 import ShareFileButton from '../ShareFileButton';
 
 const OVERSIZE_MESSAGE = `It holds all your solves, but Restore accepts at most ${MAX_FILE_MEGABYTES} MB. Export and delete some old sessions, then back up again.`;
-
-function* collectChunks(chunkIterator) {
-  const chunks = [];
-  for (const chunk of chunkIterator) {
-    chunks.push(chunk);
-    yield;
-  }
-  return chunks;
-}
 
 const BackupButton = () => {
   const { snapshot, applyEdit } = useLogbook();
@@ -25,9 +16,7 @@ const BackupButton = () => {
 
   const createFile = async () => {
     const exportedAt = getCurrentIsoDate();
-    const chunks = await runInForeground(
-      collectChunks(encodeBackup(snapshot.getValue(), exportedAt)),
-    );
+    const chunks = await runInForeground(mapInSteps(encodeBackup(snapshot.getValue(), exportedAt)));
     const name = `quarterturn-backup-${formatFileDate(exportedAt)}.json`;
     return { name, mimeType: 'application/json', chunks, exportedAt };
   };

@@ -2,7 +2,8 @@ import { greatest } from 'd3-array';
 import { findSession, listAllBlocks, listPuzzleSessions } from '../../../logbook/snapshot';
 import { BLOCK_CAPACITY } from '../../../logbook/solveBlocks';
 import { PUZZLE_IDS } from '../../../puzzles/puzzleTable';
-import { groupBy, splitIntoChunks } from '../../../utils/arrays';
+import { groupBy } from '../../../utils/arrays';
+import { runInSteps } from '../../../utils/tasks';
 
 const DATE_TO_SECONDS_LENGTH = 'YYYY-MM-DDThh:mm:ss'.length;
 
@@ -55,17 +56,15 @@ function* matchSession(snapshot, fileSession, indexByPuzzle) {
     .filter((index) => index?.size > 0);
   const newSolves = [];
   const storedSolves = [];
-  for (const chunk of splitIntoChunks(fileSession.solves, BLOCK_CAPACITY)) {
-    for (const solve of chunk) {
-      const storedSolve = takeStoredSolve(indexes, solve);
-      if (storedSolve) {
-        storedSolves.push(storedSolve);
-      } else {
-        newSolves.push(solve);
-      }
+  yield* runInSteps(fileSession.solves.length, BLOCK_CAPACITY, (solveIndex) => {
+    const solve = fileSession.solves[solveIndex];
+    const storedSolve = takeStoredSolve(indexes, solve);
+    if (storedSolve) {
+      storedSolves.push(storedSolve);
+    } else {
+      newSolves.push(solve);
     }
-    yield;
-  }
+  });
   return {
     ...fileSession,
     solves: newSolves,

@@ -1,13 +1,8 @@
 import { splitIntoChunks } from '../../../utils/arrays';
+import { mapInSteps } from '../../../utils/tasks';
 
 const SOLVES_PER_STEP = 500;
 
 /** Task that returns `encodeChunk(chunk, chunkIndex)` for each consecutive chunk of `solves`. */
-export function* encodeSolves(solves, encodeChunk) {
-  const parts = [];
-  for (const chunk of splitIntoChunks(solves, SOLVES_PER_STEP)) {
-    parts.push(encodeChunk(chunk, parts.length));
-    yield;
-  }
-  return parts;
-}
+export const encodeSolves = (solves, encodeChunk) =>
+  mapInSteps(splitIntoChunks(solves, SOLVES_PER_STEP), encodeChunk);
