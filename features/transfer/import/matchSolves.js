@@ -49,11 +49,14 @@ const findPreviousTarget = (snapshot, storedSolves) => {
     : null;
 };
 
+/** In an earlier import, the user may have replaced a suggested puzzle with any other. */
+const listCandidatePuzzleIds = ({ puzzleId, isPuzzleSuggested }) =>
+  PUZZLE_IDS.filter((id) => isPuzzleSuggested || id === puzzleId);
+
 function* matchSession(snapshot, fileSession, indexByPuzzle) {
-  // In an earlier import, the user may have replaced the suggested puzzle.
-  const indexes = (fileSession.isPuzzleSuggested ? PUZZLE_IDS : [fileSession.puzzleId])
+  const indexes = listCandidatePuzzleIds(fileSession)
     .map((puzzleId) => indexByPuzzle.get(puzzleId))
-    .filter((index) => index?.size > 0);
+    .filter((index) => index.size > 0);
   const newSolves = [];
   const storedSolves = [];
   yield* runInSteps(fileSession.solves.length, BLOCK_CAPACITY, (solveIndex) => {
@@ -83,7 +86,7 @@ const getMatchRank = ({ kind, isPuzzleSuggested }) =>
  */
 export function* matchSolves(snapshot, fileSessions) {
   const indexByPuzzle = new Map();
-  for (const puzzleId of PUZZLE_IDS) {
+  for (const puzzleId of new Set(fileSessions.flatMap(listCandidatePuzzleIds))) {
     indexByPuzzle.set(puzzleId, yield* indexStoredSolves(snapshot, puzzleId));
   }
   const rankedSessions = [...fileSessions].sort(
