@@ -4,7 +4,6 @@ import { runInForeground } from '../../utils/tasks';
 import { matchSolves } from './import/matchSolves';
 import { detectTimerName } from './readers/detectFormat';
 import { readTimerExport } from './readers/readTimerExport';
-import { TimerExportError } from './readers/TimerExportError';
 import { TransferError } from './TransferError';
 
 const readText = async (file) => {
@@ -39,12 +38,8 @@ export const readBackupFile = async (file) => {
 /** Resolves with `{ timerName, notices, sources }`, or rejects with a `TransferError`. */
 export const readImportFile = async (file, snapshot) => {
   const text = await readText(file);
-  try {
-    const { sessions, ...details } = await runInForeground(
-      readTimerExport({ text, fileName: file.name }),
-    );
-    return { ...details, sources: await runInForeground(matchSolves(snapshot, sessions)) };
-  } catch (error) {
-    throw error instanceof TimerExportError ? new TransferError(error.message) : error;
-  }
+  const { sessions, ...details } = await runInForeground(
+    readTimerExport({ text, fileName: file.name }),
+  );
+  return { ...details, sources: await runInForeground(matchSolves(snapshot, sessions)) };
 };

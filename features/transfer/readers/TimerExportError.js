@@ -1,9 +1,11 @@
+import { TransferError } from '../TransferError';
+
 const MAX_QUOTED_LENGTH = 40;
 
 export const ORIGINAL_FILE_ADVICE = 'Export it from the timer again and import that file unedited.';
 
 /** A file that cannot be imported. `message` is written for the user. */
-export class TimerExportError extends Error {
+export class TimerExportError extends TransferError {
   name = 'TimerExportError';
 }
 
