@@ -4,6 +4,7 @@ import Card from '../../components/Card';
 import { useActiveSession } from '../../contexts/LogbookContext';
 import useColumnWidth from '../../hooks/useColumnWidth';
 import { summarizeSolves } from '../../logbook/statistics/summary';
+import { sumBy } from '../../utils/arrays';
 import { formatResult, formatResultForSpeech } from '../../utils/timeText';
 import { COMPACT_FONT_SCALE, MONO_ADVANCE, SPACING } from '../../utils/tokens';
 
@@ -36,9 +37,9 @@ const StatsStrip = () => {
     createTimeTile('Best', summary.bestMs, 'stat-best'),
     createTimeTile('Worst', summary.worstMs, 'stat-worst'),
   ];
-  const characterCount = tiles.reduce(
-    (total, { text }) => total + Math.max(text.length, MIN_TILE_CHARACTERS) + TILE_GAP_CHARACTERS,
-    0,
+  const characterCount = sumBy(
+    tiles,
+    ({ text }) => Math.max(text.length, MIN_TILE_CHARACTERS) + TILE_GAP_CHARACTERS,
   );
   const fontSize = Math.min(MAX_FONT_SIZE, Math.floor(width / (characterCount * MONO_ADVANCE)));
 

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
+import { loadSampleText } from '../../features/transfer/readers/__tests__/helpers';
 import {
   buildBackupText,
   buildCsTimerText,
@@ -10,10 +9,7 @@ import {
 } from '../snapshots';
 import { getText, launchApp, pressById, pressByText, relaunchApp, timeSolve } from './appDriver';
 
-const readSample = (name) =>
-  readFileSync(path.join(__dirname, '../fixtures/imports', name), 'utf8');
-
-const EXPORT_TEXT = readSample('cstimer-current.txt');
+const EXPORT_TEXT = loadSampleText('cstimer-current.txt');
 const BACKUP_TEXT = buildBackupText(buildSessionSnapshot([7000, 8000, 9000]));
 const ORIGINAL = buildSessionSnapshot([5000]);
 
@@ -91,7 +87,7 @@ describe('the import summary', () => {
   );
 
   it('lets the user change a suggested puzzle', async () => {
-    const { store } = await pickFile('import', readSample('cstimer-session-2017.csv'));
+    const { store } = await pickFile('import', loadSampleText('cstimer-session-2017.csv'));
     await pressById('import-change-puzzle');
     await pressByText('2x2x2');
     await pressById('import-confirm');

@@ -1,12 +1,9 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import fc from 'fast-check';
 import { readBackup } from '../../../../logbook/backupReader';
 import { getActiveSession } from '../../../../logbook/snapshot';
 import { moveSolve, patchSolve, recordSolve } from '../../../../logbook/solveEdits';
 import { findBestAverage } from '../../../../logbook/statistics/averages';
 import { getMetric } from '../../../../logbook/statistics/metrics';
-import expectedBySample from '../../../../test/fixtures/imports/expected.json';
 import {
   buildBackupText,
   buildCsTimerText,
@@ -19,6 +16,7 @@ import { createSeededIds } from '../../../../test/standIns/seededRandom';
 import { groupBy, sumBy } from '../../../../utils/arrays';
 import { runToCompletion } from '../../../../utils/tasks';
 import { CSTIMER_FORMAT, SPREADSHEET_FORMAT, createExportFile } from '../../exportFiles';
+import { EXPECTED_TOTALS, SAMPLE_NAMES, loadSampleText } from '../../readers/__tests__/helpers';
 import { readTimerExport } from '../../readers/readTimerExport';
 import { applyImport, buildAdditions, revertImport } from '../importEdits';
 import { DEFAULT_CHOICES, planImport } from '../importPlan';
@@ -26,11 +24,7 @@ import { matchSolves } from '../matchSolves';
 
 const FRESH_SNAPSHOT = buildSnapshot([{}]);
 const FULL_SNAPSHOT = buildSnapshot(Array(10).fill({ results: [9000, 9000] }));
-const SAMPLE_NAMES = Object.keys(expectedBySample);
 const createId = createSeededIds(1);
-
-const readSample = (name) =>
-  readFileSync(path.join(__dirname, '../../../../test/fixtures/imports', name), 'utf8');
 
 const planText = (snapshot, text, choices) => {
   const { sessions } = runToCompletion(readTimerExport({ text }));
@@ -58,7 +52,7 @@ const listNames = ({ sessions }) => sessions.map(({ name }) => name);
 
 describe.each(SAMPLE_NAMES)('the sample %s', (name) => {
   it('adds its expected totals with the default choices', () => {
-    const { sessions } = importText(FRESH_SNAPSHOT, readSample(name));
+    const { sessions } = importText(FRESH_SNAPSHOT, loadSampleText(name));
     const totals = Array.from(
       groupBy(sessions.slice(1), ({ puzzleId }) => puzzleId),
       ([puzzleId, group]) => {
@@ -74,12 +68,12 @@ describe.each(SAMPLE_NAMES)('the sample %s', (name) => {
         ];
       },
     );
-    expect(Object.fromEntries(totals)).toEqual(expectedBySample[name].imported);
+    expect(Object.fromEntries(totals)).toEqual(EXPECTED_TOTALS[name].imported);
   });
 
   it('adds nothing the second time', () => {
     expect(
-      planText(importText(FRESH_SNAPSHOT, readSample(name)), readSample(name)).solveCount,
+      planText(importText(FRESH_SNAPSHOT, loadSampleText(name)), loadSampleText(name)).solveCount,
     ).toBe(0);
   });
 });
@@ -120,7 +114,7 @@ describe('repeated solves', () => {
   });
 
   it('recognises a file that was imported as another puzzle', () => {
-    const text = readSample('cstimer-session-2017.csv');
+    const text = loadSampleText('cstimer-session-2017.csv');
     expect(
       planText(importText(FRESH_SNAPSHOT, text, { puzzleIdBySource: { 0: '2x2' } }), text),
     ).toMatchObject({ solveCount: 0, rows: [{ puzzleId: '2x2' }] });
@@ -205,7 +199,7 @@ describe('session limits', () => {
 });
 
 describe('choices', () => {
-  const text = readSample('cstimer-current.txt');
+  const text = loadSampleText('cstimer-current.txt');
 
   it('includes doubtful solves only when ticked', () => {
     expect(planText(FRESH_SNAPSHOT, text)).toMatchObject({ solveCount: 9, doubtfulCount: 1 });
@@ -245,7 +239,7 @@ describe('revertImport', () => {
     ['joined', FULL_SNAPSHOT],
   ])('restores the earlier sessions after an import to %s ones', (_, snapshot) => {
     expect(
-      revertImport(importText(snapshot, readSample('cstimer-current.txt')), IDENTITY).sessions,
+      revertImport(importText(snapshot, loadSampleText('cstimer-current.txt')), IDENTITY).sessions,
     ).toEqual(snapshot.sessions);
   });
 
